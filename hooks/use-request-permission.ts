@@ -1,0 +1,23 @@
+import { useQueryClient } from "@tanstack/react-query";
+
+import { useServices } from "@/lib/services/context";
+import type { PermissionName, PermissionStatus } from "@/lib/services/permissions";
+
+import { DEVICE_QUERY_KEY } from "./use-device-queries";
+
+/** Returns the handler of an "Allow" or "Fix" button: the system dialog, or else system settings. */
+export function useRequestPermission() {
+  const { permissions } = useServices();
+  const queryClient = useQueryClient();
+
+  return async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
+    const previousStatus = (await permissions.getStatuses())[name];
+    const status = await permissions.requestPermission(name);
+    // A user who has just refused the dialog is not sent on to system settings.
+    if (previousStatus === "blocked" && status === "blocked") {
+      await permissions.openSystemSettings(name);
+    }
+    await queryClient.invalidateQueries({ queryKey: [DEVICE_QUERY_KEY] });
+    return status;
+  };
+}

@@ -1,0 +1,14 @@
+export type PurchaseFailureReason = "cancelled" | "failed";
+
+export class PurchaseError extends Error {
+  constructor(readonly reason: PurchaseFailureReason) {
+    super(`purchase() rejected with reason "${reason}"`);
+    this.name = "PurchaseError";
+  }
+}
+
+export interface Billing {
+  /** Rejects with a `PurchaseError`. */
+  purchase(): Promise<{ token: string }>;
+  restore(code: string): Promise<"valid" | "invalid">;
+}
