@@ -1,0 +1,23 @@
+import { countries } from "countries-list";
+import { getCountries } from "libphonenumber-js/core";
+
+import { metadata } from "@/lib/phone/library";
+import { getCallingCode, type RegionCode } from "@/lib/phone/region";
+
+export interface RegionListItem {
+  region: RegionCode;
+  name: string;
+  callingCode: string;
+}
+
+export function getRegionName(region: RegionCode): string {
+  return countries[region].name;
+}
+
+/** Lists every region that has a numbering plan, sorted by name. */
+export function listRegions(): RegionListItem[] {
+  const collator = new Intl.Collator("en");
+  return getCountries(metadata)
+    .map((region) => ({ region, name: getRegionName(region), callingCode: getCallingCode(region) }))
+    .sort((first, second) => collator.compare(first.name, second.name));
+}
