@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from "@/components/ui";
+
+export default function HistoryRoute() {
+  return <Screen header={<TabHeader title="History" />} />;
+}

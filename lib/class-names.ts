@@ -1,0 +1,12 @@
+import { clsx, type ClassValue } from "clsx";
+import { extendTailwindMerge } from "tailwind-merge";
+import themeConfig from "@/theme.config";
+
+const mergeTailwindClasses = extendTailwindMerge({
+  extend: { theme: { borderRadius: Object.keys(themeConfig.radii) } },
+});
+
+/** Joins class names. Of two that set the same property, the later one wins. */
+export function mergeClassNames(...classNames: ClassValue[]): string {
+  return mergeTailwindClasses(clsx(classNames));
+}
