@@ -1,0 +1,46 @@
+import { foldToAscii } from "@/lib/phone/characters";
+
+/** A number and its comment start within this many characters; it bounds the regex cost. */
+const MAX_NUMBER_CELL_LENGTH = 200;
+
+/** What spreadsheets, quoting and bulleted lists put around a number. */
+const LEADING_DECORATION = /^(?:[-•]\s+|tel:|[="'‘’“”\s])+/i;
+const TRAILING_QUOTE = /["'‘’“”]$/;
+const THOUSANDS_GROUPS = /^\d{1,3}(?:[,'’]\d{3}){2,}$/;
+const ZERO_DECIMALS = /^(\d{6,})[.,]0+$/;
+
+/** " # comment", but not the " ###" that stands for digits. */
+const HASH_COMMENT = /\s#(?:\s+(?![\s#])|(?=[^\s#\d]))/;
+/** A number and then words, but not the "xxxx" that stands for digits. */
+const NUMBER_BEFORE_WORDS =
+  /^([+(\d][\d ()./-]{4,40}[\d*])[\s,;:|–—-]+(?!x+\b)(?=\(?[a-z\u00C0-\u1FFF\u3040-\uD7FF])/i;
+
+export interface CellText {
+  number: string;
+  comment: string;
+  /** True when only a space or punctuation set the comment apart, as in "1234 Main Street". */
+  isCommentUnmarked: boolean;
+}
+
+function cleanNumberText(text: string): string {
+  const number = foldToAscii(text.slice(0, MAX_NUMBER_CELL_LENGTH))
+    .replace(TRAILING_QUOTE, "")
+    .replace(ZERO_DECIMALS, "$1");
+  return THOUSANDS_GROUPS.test(number) ? number.replace(/\D/g, "") : number;
+}
+
+/** Separates a cell into the text of its number, without spreadsheet formatting, and a comment. */
+export function splitCellText(cell: string): CellText {
+  const text = cell.replace(LEADING_DECORATION, "");
+  const start = text.slice(0, MAX_NUMBER_CELL_LENGTH);
+
+  const hash = HASH_COMMENT.exec(start);
+  const words = NUMBER_BEFORE_WORDS.exec(start);
+  if (words?.[1]) {
+    const comment = text.slice(words[0].length);
+    return { number: cleanNumberText(words[1]), comment, isCommentUnmarked: true };
+  }
+  const number = cleanNumberText(hash ? text.slice(0, hash.index) : text);
+  const comment = hash ? text.slice(hash.index + hash[0].length) : "";
+  return { number, comment, isCommentUnmarked: false };
+}

@@ -1,0 +1,103 @@
+import { splitCellText } from "@/lib/spam/list-file/cell-text";
+import { BARE_INTEGER } from "@/lib/spam/list-file/read-cell";
+import { isComment, type Row } from "@/lib/spam/list-file/rows";
+import { CELL_SCORES, sumScores, type CellScorer } from "@/lib/spam/list-file/score-cell";
+
+export interface Layout {
+  /** The rows after the title and the header. */
+  dataRows: Row[];
+  /** Empty when the list has no header. */
+  header: string[];
+  /** "all" when every cell is an entry, as in one comma-separated line. */
+  numberColumn: number | "all";
+  /** Further columns of phone numbers, such as the number that was called. */
+  otherNumberColumns: number[];
+}
+
+export const MAX_COLUMN_COUNT = 100;
+const SAMPLE_ROW_COUNT = 40;
+const MAX_SAMPLE_CELL_COUNT = 800;
+
+// The content decides. A header only settles what digits alone cannot.
+const PHONE_HEADER = /phone|caller|pattern|^(?:tel|mobile|number$)/i;
+const NON_PHONE_HEADER = /(?:\b|_)(?:id|count|calls|zip|amount)\b|date|time|[a-z]Id\b|account/;
+const NUMERIC_START = /^[+(*#]*\d|^[+*]/;
+
+function hasNumericCell(row: Row): boolean {
+  const cells = row.cells.slice(0, MAX_COLUMN_COUNT);
+  return !isComment(row.text) && cells.some((cell) => isNumericCell(cell));
+}
+
+function isNumericCell(cell: string): boolean {
+  return NUMERIC_START.test(splitCellText(cell).number);
+}
+
+/** Spreads the sample over the list, since a sorted list starts with its odd rows. */
+function sampleRows(rows: Row[]): string[][] {
+  const candidates = rows.filter((row) => !isComment(row.text));
+  const columnCount = Math.min(candidates.at(-1)?.cells.length ?? 1, MAX_COLUMN_COUNT);
+  const rowCount = Math.min(SAMPLE_ROW_COUNT, MAX_SAMPLE_CELL_COUNT / columnCount);
+  const step = Math.ceil(candidates.length / rowCount);
+  return candidates
+    .filter((_, index) => index % step === 0)
+    .map((row) => row.cells.slice(0, MAX_COLUMN_COUNT));
+}
+
+function isSequence(cells: string[]): boolean {
+  const first = Number(cells[0]);
+  const step = Number(cells[1]) - first;
+  const isEvenlySpaced = cells.every((cell, index) => Number(cell) === first + index * step);
+  return cells.length > 1 && isEvenlySpaced && cells.every((cell) => BARE_INTEGER.test(cell));
+}
+
+function scoreColumn(cells: string[], title: string, getScore: CellScorer): number {
+  const score = sumScores(cells, getScore);
+  if (PHONE_HEADER.test(title)) return score + cells.filter(isNumericCell).length / 2;
+
+  const isFormatted = cells.some((cell) => getScore(cell) > CELL_SCORES.valid);
+  const isOtherData = NON_PHONE_HEADER.test(title) || NON_PHONE_HEADER.test(title.toLowerCase());
+  if (isOtherData && !isFormatted) return 0;
+  // Ids count up, and so does a block of numbers, which wins only where nothing else does.
+  return isSequence(cells) ? score / CELL_SCORES.formatted : score;
+}
+
+function isFlatList(sample: string[][], columns: string[][], getScore: CellScorer): boolean {
+  const isNumber = (cell: string) => getScore(cell) >= CELL_SCORES.possible;
+  const cells = sample.flat().filter((cell) => cell !== "");
+  return (
+    sample.some((row) => row.filter(isNumber).length > 1) &&
+    cells.filter(isNumber).length > cells.length / 2 &&
+    !isSequence(columns[0] ?? [])
+  );
+}
+
+/** Finds the header and the column that holds the numbers. Returns null when none does. */
+export function detectLayout(rows: Row[], getScore: CellScorer): Layout | null {
+  const firstNumericIndex = rows.findIndex(hasNumericCell);
+  if (firstNumericIndex < 0) return null;
+
+  const dataRows = rows.slice(firstNumericIndex);
+  const sample = sampleRows(dataRows);
+  const columnCount = Math.max(...sample.map((cells) => cells.length));
+  const columns = Array.from({ length: columnCount }, (_, index) =>
+    sample.map((cells) => cells[index] ?? ""),
+  );
+  const header = rows[firstNumericIndex - 1]?.cells ?? [];
+  const hasColumnTitles = header.filter((title) => title !== "").length >= columnCount;
+  if (!hasColumnTitles && isFlatList(sample, columns, getScore)) {
+    return { dataRows, header: [], numberColumn: "all", otherNumberColumns: [] };
+  }
+
+  const titles = header.length >= columnCount ? header : [];
+  const scores = columns.map((cells, index) => scoreColumn(cells, titles[index] ?? "", getScore));
+  const bestScore = Math.max(...scores);
+  if (bestScore === 0) return null;
+
+  const numberColumn = scores.indexOf(bestScore);
+  const otherNumberColumns = columns.flatMap((cells, index) =>
+    index !== numberColumn && cells.some((cell) => getScore(cell) === CELL_SCORES.formatted)
+      ? [index]
+      : [],
+  );
+  return { dataRows, header: titles, numberColumn, otherNumberColumns };
+}
