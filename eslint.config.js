@@ -61,4 +61,9 @@ module.exports = defineConfig([
   restrictImports(["{app,components,hooks}/**"], [DEVICE_APIS]),
   restrictImports(["lib/**"], [DEVICE_APIS, REACT_NATIVE], ["lib/platform/**"]),
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  // Jest hoists mock factories above imports, so they load modules with require().
+  {
+    files: ["tests/{screens,platform}/**/*.{ts,tsx}"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
 ]);
