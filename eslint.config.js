@@ -44,6 +44,8 @@ module.exports = defineConfig([
   },
   {
     rules: {
+      // It flags documented usage such as fc.assert and Papa.parse.
+      "import/no-named-as-default-member": "off",
       "import/no-restricted-paths": [
         "error",
         {

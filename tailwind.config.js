@@ -25,8 +25,12 @@ module.exports = {
   presets: [require("nativewind/preset")],
   // NativeWind throws in a browser with "media". The variables below still follow the system.
   darkMode: "class",
-  // Android loads each weight as its own family, so font-bold selects a family, not a weight.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Android loads each weight as its own family, so font-bold selects a family, not a weight.
+    fontWeight: false,
+    // The phone has no CSS reset, and this one lowers the contrast of empty inputs in the preview.
+    preflight: false,
+  },
   theme: { extend: { colors, fontFamily: fontFamilies, borderRadius: radii } },
   plugins: [
     ({ addBase }) =>

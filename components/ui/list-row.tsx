@@ -52,7 +52,7 @@ export function ListRow({
       )}
       {/* The value wraps below the title when both do not fit. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 py-1">
-        <View className="max-w-full grow gap-px">
+        <View className="max-w-full shrink grow gap-px">
           {typeof title === "string" ? <Text variant="rowTitle">{title}</Text> : title}
           {typeof subtitle === "string" ? <Text variant="secondary">{subtitle}</Text> : subtitle}
         </View>
