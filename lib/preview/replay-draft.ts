@@ -1,0 +1,80 @@
+import type { CallEvent, CallOutcome } from "@/lib/history/types";
+import type { CallContext } from "@/lib/rules/engine/call-context";
+import type { Decision } from "@/lib/rules/engine/decision";
+import { evaluateRule } from "@/lib/rules/engine/evaluate-rule";
+import { evaluateRules } from "@/lib/rules/engine/evaluate-rules";
+import type { Rule, RuleDefinition } from "@/lib/rules/types";
+import { getValueOrDefault } from "@/lib/services/reading";
+
+import { insertDraft } from "./draft";
+import { createReplayContexts, isReplayable, type ReplaySource } from "./replay-contexts";
+
+export const MAX_REPLAYED_CALL_COUNT = 200;
+
+export interface ReplayChange {
+  event: CallEvent;
+  /** With the draft in place. */
+  outcome: CallOutcome;
+  /** By today's address book. */
+  isContact: boolean;
+}
+
+export interface ReplayResult {
+  /** The latest calls in the draft's direction that rules can act on. */
+  callCount: number;
+  /** Calls that the rules decide differently with the draft than without it, newest first. */
+  changes: ReplayChange[];
+  /** Calls whose result depends on surroundings or an answer that was not recorded. */
+  unknownEvents: CallEvent[];
+}
+
+function isSameEffect(first: Decision, second: Decision): boolean {
+  return (
+    first.outcome === second.outcome &&
+    first.shouldHideNumber === second.shouldHideNumber &&
+    first.subscriptionId === second.subscriptionId
+  );
+}
+
+/** Returns the new outcome, "unknown", or null when the draft changes nothing. */
+async function replayCall(draft: Rule, rules: Rule[], context: CallContext) {
+  const { isMatch, isIndeterminate } = await evaluateRule(draft, context, true);
+  if (!isMatch && !isIndeterminate) return null;
+
+  const withDraft = await evaluateRules(rules, context);
+  if (!withDraft.evaluations.some(({ rule }) => rule === draft)) return null;
+  if (isIndeterminate) return "unknown";
+
+  // A rule that did not match has no effect, so only the others need evaluating again.
+  const { evaluations } = withDraft;
+  const unmatchedRules = new Set(evaluations.flatMap((item) => (item.isMatch ? [] : item.rule)));
+  const otherRules = rules.filter((rule) => rule !== draft && !unmatchedRules.has(rule));
+  const withoutDraft = await evaluateRules(otherRules, context);
+  return isSameEffect(withDraft, withoutDraft) ? null : withDraft.outcome;
+}
+
+/** Runs past calls through the engine with and without the draft. `ruleId` is null for a new rule. */
+export async function replayDraft(
+  definition: RuleDefinition,
+  ruleId: string | null,
+  source: ReplaySource,
+): Promise<ReplayResult> {
+  const { draft, rules } = insertDraft(source.rules, definition, ruleId);
+  const events: CallEvent[] = [];
+  for (const event of source.history) {
+    if (event.direction === draft.direction && isReplayable(event)) events.push(event);
+    if (events.length === MAX_REPLAYED_CALL_COUNT) break;
+  }
+
+  const result: ReplayResult = { callCount: events.length, changes: [], unknownEvents: [] };
+  for (const { event, context } of createReplayContexts(events, { ...source, rules })) {
+    const outcome = await replayCall(draft, rules, context);
+    if (outcome === "unknown") result.unknownEvents.push(event);
+    else if (outcome !== null) {
+      const contacts = getValueOrDefault(await context.facts.load("contacts"), null);
+      const isContact = contacts ? contacts.length > 0 : event.contactName !== null;
+      result.changes.push({ event, outcome, isContact });
+    }
+  }
+  return result;
+}

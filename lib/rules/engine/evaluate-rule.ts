@@ -1,0 +1,85 @@
+import type { Condition, Rule } from "@/lib/rules/types";
+import { mapReading, type Reading, type UnavailableCause } from "@/lib/services/reading";
+
+import { type CallContext, NO_ANSWER } from "./call-context";
+import { CONDITION_EVALUATORS, evaluateCondition } from "./condition-evaluators";
+
+export interface ConditionResult {
+  condition: Condition;
+  /** After negation. An unavailable condition is false whether or not it is negated. */
+  isTrue: boolean;
+  unavailableCause: UnavailableCause | null;
+  usedDefaultAnswer: boolean;
+}
+
+export interface RuleEvaluation {
+  rule: Rule;
+  isMatch: boolean;
+  /** The rule did not match, but might have if a failed or unrecorded value were known. */
+  isIndeterminate: boolean;
+  /** The conditions that were evaluated before the rule was decided. */
+  results: ConditionResult[];
+}
+
+/** Cheapest first, so that a rule that is already decided reads nothing and asks nothing. */
+const STAGES = ["call", "facts", "question"] as const;
+
+function getStage({ type }: Condition): (typeof STAGES)[number] {
+  if (type === "question") return "question";
+  return CONDITION_EVALUATORS[type].factNames.length === 0 ? "call" : "facts";
+}
+
+function createResult(
+  condition: Condition,
+  reading: Reading<boolean>,
+  usedDefaultAnswer = false,
+): ConditionResult {
+  return {
+    condition,
+    isTrue: reading.isAvailable && reading.value !== condition.negate,
+    unavailableCause: reading.isAvailable ? null : reading.cause,
+    usedDefaultAnswer,
+  };
+}
+
+/** Other causes, such as a withheld permission, make a condition false for certain. */
+export function isValueUnknown({ unavailableCause }: ConditionResult): boolean {
+  return unavailableCause === "readFailed" || unavailableCause === "notRecorded";
+}
+
+/** Without `canAsk`, questions take their default answers. */
+export async function evaluateRule(
+  rule: Rule,
+  context: CallContext,
+  canAsk: boolean,
+): Promise<RuleEvaluation> {
+  const needsAll = rule.matchMode === "all";
+  const results: ConditionResult[] = [];
+  let hasUnknownValue = false;
+
+  for (const stage of STAGES) {
+    for (const condition of rule.conditions) {
+      if (getStage(condition) !== stage) continue;
+
+      let result: ConditionResult;
+      if (condition.type === "question") {
+        if (needsAll && hasUnknownValue) break;
+        const answer = canAsk ? await context.askQuestion(condition) : NO_ANSWER;
+        const reading = mapReading(answer, (value) => value ?? condition.params.defaultAnswer);
+        result = createResult(condition, reading, answer.isAvailable && answer.value === null);
+      } else {
+        for (const name of CONDITION_EVALUATORS[condition.type].factNames) {
+          if (!context.facts.find(name)) await context.facts.load(name);
+        }
+        result = createResult(condition, evaluateCondition(condition, context));
+      }
+      results.push(result);
+
+      if (isValueUnknown(result)) hasUnknownValue = true;
+      else if (result.isTrue !== needsAll) {
+        return { rule, isMatch: result.isTrue, isIndeterminate: false, results };
+      }
+    }
+  }
+  return { rule, isMatch: needsAll && !hasUnknownValue, isIndeterminate: hasUnknownValue, results };
+}
