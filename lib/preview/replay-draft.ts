@@ -1,7 +1,7 @@
 import type { CallEvent, CallOutcome } from "@/lib/history/types";
 import type { CallContext } from "@/lib/rules/engine/call-context";
 import type { Decision } from "@/lib/rules/engine/decision";
-import { evaluateRule } from "@/lib/rules/engine/evaluate-rule";
+import { evaluateRule, type RuleEvaluation } from "@/lib/rules/engine/evaluate-rule";
 import { evaluateRules } from "@/lib/rules/engine/evaluate-rules";
 import type { Rule, RuleDefinition } from "@/lib/rules/types";
 import { getValueOrDefault } from "@/lib/services/reading";
@@ -36,17 +36,24 @@ function isSameEffect(first: Decision, second: Decision): boolean {
   );
 }
 
+function dependsOnUnknownValue({ isMatch, isIndeterminate, results }: RuleEvaluation): boolean {
+  const lacksSim = results.some(({ unavailableCause }) => unavailableCause === "unknownSim");
+  return isIndeterminate || (!isMatch && lacksSim);
+}
+
 /** Returns the new outcome, "unknown", or null when the draft changes nothing. */
 async function replayCall(draft: Rule, rules: Rule[], context: CallContext) {
-  const { isMatch, isIndeterminate } = await evaluateRule(draft, context, true);
-  if (!isMatch && !isIndeterminate) return null;
+  const draftEvaluation = await evaluateRule(draft, context, true);
+  const isDraftUnknown = dependsOnUnknownValue(draftEvaluation);
+  if (!draftEvaluation.isMatch && !isDraftUnknown) return null;
 
   const withDraft = await evaluateRules(rules, context);
-  if (!withDraft.evaluations.some(({ rule }) => rule === draft)) return null;
-  if (isIndeterminate) return "unknown";
+  const { evaluations } = withDraft;
+  if (!evaluations.some(({ rule }) => rule === draft)) return null;
+  if (isDraftUnknown || evaluations.some(({ isIndeterminate }) => isIndeterminate))
+    return "unknown";
 
   // A rule that did not match has no effect, so only the others need evaluating again.
-  const { evaluations } = withDraft;
   const unmatchedRules = new Set(evaluations.flatMap((item) => (item.isMatch ? [] : item.rule)));
   const otherRules = rules.filter((rule) => rule !== draft && !unmatchedRules.has(rule));
   const withoutDraft = await evaluateRules(otherRules, context);
