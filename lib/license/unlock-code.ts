@@ -1,0 +1,33 @@
+import { ed25519 } from "@noble/curves/ed25519.js";
+import { base32crockford, hex, utf8 } from "@scure/base";
+
+/** With the 64-byte signature this makes 70 bytes: exactly 112 Base32 characters. */
+export const SERIAL_BYTE_COUNT = 6;
+const CODE_LENGTH = 112;
+
+/** Binds a signature to this purpose, so that nothing else signed with the key is a code. */
+const SIGNING_CONTEXT = "ringrule-unlock-v1";
+
+function createSignedMessage(serial: Uint8Array): Uint8Array {
+  return Uint8Array.of(...utf8.decode(SIGNING_CONTEXT), ...serial);
+}
+
+/** Returns `serial` and its Ed25519 signature as hyphenated Crockford Base32. Keys are hex. */
+export function signUnlockCode(serial: Uint8Array, privateKey: string): string {
+  const signature = ed25519.sign(createSignedMessage(serial), hex.decode(privateKey));
+  const characters = base32crockford.encode(Uint8Array.of(...serial, ...signature));
+  return characters.replace(/.{8}(?!$)/g, "$&-");
+}
+
+/** Ignores case and whatever mail adds around or inside a code: whitespace, dashes and quotes. */
+export function verifyUnlockCode(code: string, publicKey: string): boolean {
+  const characters = code.replace(/[^0-9a-z]/gi, "");
+  // Crockford Base32 has no U. It reads O as 0, and I and L as 1.
+  if (characters.length !== CODE_LENGTH || /u/i.test(characters)) return false;
+
+  const bytes = base32crockford.decode(characters);
+  const message = createSignedMessage(bytes.subarray(0, SERIAL_BYTE_COUNT));
+  const signature = bytes.subarray(SERIAL_BYTE_COUNT);
+  // The default ZIP 215 rules accept any message under a small-order key, such as all zeros.
+  return ed25519.verify(signature, message, hex.decode(publicKey), { zip215: false });
+}
