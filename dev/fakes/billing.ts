@@ -1,9 +1,11 @@
+import { verifyUnlockCode } from "@/lib/license/unlock-code";
 import { type Billing, PurchaseError } from "@/lib/services/billing";
 
+import { DEV_UNLOCK_PUBLIC_KEY } from "../keys/unlock";
 import { waitForDelay } from "./delay";
 import type { Device } from "./device-state";
 
-export const DEV_UNLOCK_CODE = "RINGRULE-DEV";
+export { DEV_UNLOCK_CODE } from "../keys/unlock";
 
 export function createFakeBilling(device: Device): Billing {
   return {
@@ -15,7 +17,7 @@ export function createFakeBilling(device: Device): Billing {
     },
     async restore(code) {
       await waitForDelay(device.getState().purchaseDelayMs);
-      return code.trim() === DEV_UNLOCK_CODE ? "valid" : "invalid";
+      return verifyUnlockCode(code, DEV_UNLOCK_PUBLIC_KEY) ? "valid" : "invalid";
     },
   };
 }
