@@ -54,7 +54,7 @@ export function Button({
       <View
         className={mergeClassNames(
           "flex-row items-center justify-center gap-1.5 px-4 py-2",
-          pill ? "min-h-9 rounded-full" : "min-h-[50px] rounded-control",
+          pill ? "my-1 min-h-9 rounded-full py-1.5" : "min-h-[50px] rounded-control",
           VARIANTS[variant].className,
           disabled && "opacity-40",
         )}

@@ -28,7 +28,7 @@ export function FilterPill({
       role={role}
       aria-label={label}
       aria-checked={role === "button" ? undefined : selected}
-      className="min-h-12 min-w-12 max-w-full justify-center"
+      className="min-h-12 min-w-12 max-w-full justify-center py-1"
       {...props}
     >
       <View
