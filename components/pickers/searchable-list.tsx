@@ -1,0 +1,73 @@
+import { type ReactElement, useMemo, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { EmptyState, SearchField } from "@/components/ui";
+import { foldText } from "@/lib/text";
+
+interface SearchableListProps<Item> {
+  items: readonly Item[];
+  searchPlaceholder: string;
+  getKey: (item: Item) => string;
+  /** Must keep its identity between renders, because the search index is built from it. */
+  getSearchText: (item: Item) => string;
+  /** Items that are selected when the list appears go first, and stay there while it is open. */
+  isSelected: (item: Item) => boolean;
+  renderItem: (item: Item) => ReactElement;
+  /** Scrolls with the rows, and is hidden during a search. */
+  header?: ReactElement;
+}
+
+/** A virtualized list below a search field. It fills its parent. */
+export function SearchableList<Item>({
+  items,
+  searchPlaceholder,
+  getKey,
+  getSearchText,
+  isSelected,
+  renderItem,
+  header,
+}: SearchableListProps<Item>) {
+  const [searchText, setSearchText] = useState("");
+  const [pinnedKeys] = useState(() => new Set(items.filter(isSelected).map(getKey)));
+
+  const searchIndex = useMemo(
+    () => items.map((item) => ({ item, text: foldText(getSearchText(item)) })),
+    [items, getSearchText],
+  );
+  const words = foldText(searchText).split(/\s+/).filter(Boolean);
+  const matches = searchIndex
+    .filter(({ text }) => words.every((word) => text.includes(word)))
+    .map(({ item }) => item);
+  const isPinned = (item: Item) => pinnedKeys.has(getKey(item));
+
+  return (
+    <View className="flex-1 gap-1.5">
+      <SearchField
+        className="mx-4"
+        placeholder={searchPlaceholder}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <FlatList
+        data={[...matches.filter(isPinned), ...matches.filter((item) => !isPinned(item))]}
+        keyExtractor={getKey}
+        renderItem={({ item }) => renderItem(item)}
+        initialNumToRender={12}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={words.length === 0 ? header : null}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-off"
+            tone="neutral"
+            title="No results"
+            message="Check the spelling, or try fewer letters."
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: 4 } });

@@ -1,0 +1,27 @@
+import { Text, type TextProps } from "@/components/ui";
+import { summarizeRule } from "@/lib/rules/summary";
+
+interface RuleSummaryProps extends TextProps {
+  rule: Parameters<typeof summarizeRule>[0];
+  /** Greys the keywords, for a rule that is switched off. */
+  dimmed?: boolean;
+}
+
+/** "IF caller in spam list THEN block". A half that a draft still lacks is an ellipsis. */
+export function RuleSummary({ rule, dimmed = false, ...props }: RuleSummaryProps) {
+  const { conditionText, actionText } = summarizeRule(rule);
+  const keywordColor = dimmed ? "muted" : "primary";
+
+  return (
+    <Text variant="secondary" {...props}>
+      <Text variant="keyword" color={keywordColor}>
+        IF
+      </Text>{" "}
+      {conditionText || "…"}{" "}
+      <Text variant="keyword" color={keywordColor}>
+        THEN
+      </Text>{" "}
+      {actionText || "…"}
+    </Text>
+  );
+}
