@@ -1,0 +1,85 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import { Chip, Icon, Text, Touchable } from "@/components/ui";
+import { getOutcomeAppearance } from "@/constants/outcomes";
+import { DIRECTION_LABELS, formatEventNumber } from "@/lib/history/event-labels";
+import { describeNotes } from "@/lib/history/note-labels";
+import type { CallEvent } from "@/lib/history/types";
+import { useServices } from "@/lib/services/context";
+import { formatClockTime, formatDay } from "@/lib/time-text";
+
+import { CallAvatar } from "./call-avatar";
+
+interface HistoryRowProps {
+  event: CallEvent;
+  /** Adds the day to the time, for a list without day sections. */
+  showsDay?: boolean;
+  /** Without it the row is not a control. */
+  onPress?: (event: CallEvent) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow({ event, showsDay, onPress }: HistoryRowProps) {
+  const { clock, locale } = useServices();
+  const epochMs = Date.parse(event.at);
+  const clockTime = formatClockTime(epochMs, locale.uses24HourClock());
+  const time = showsDay ? `${formatDay(epochMs, clock.getEpochMs())} ${clockTime}` : clockTime;
+  const number = formatEventNumber(event);
+  const outcome = getOutcomeAppearance(event);
+
+  // Without a rule, the first note is the reason for the outcome.
+  const notes = describeNotes(event);
+  const reason = event.ruleName || (notes[0]?.label ?? "No rule matched");
+  const remarks = (event.ruleName ? notes : notes.slice(1)).map(({ label }) => label);
+
+  const direction = DIRECTION_LABELS[event.direction];
+  const labelParts = [
+    direction,
+    event.contactName,
+    number,
+    outcome.label,
+    reason,
+    ...remarks,
+    time,
+  ];
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container
+      aria-label={onPress && labelParts.filter(Boolean).join(", ")}
+      className="min-h-[68px] flex-row items-center gap-3 border-b border-border px-5 py-2.5"
+      onPress={onPress && (() => onPress(event))}
+    >
+      <CallAvatar event={event} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="rowTitle" numberOfLines={2} className="max-w-full">
+            {event.contactName ?? number}
+          </Text>
+          {event.contactName !== null && <Text variant="caption">{number}</Text>}
+        </View>
+        <View className="flex-row items-center gap-1">
+          <Icon
+            name={event.direction === "incoming" ? "call-received" : "call-made"}
+            size={14}
+            color="muted"
+          />
+          <Text variant="secondary" numberOfLines={1} className="shrink">
+            {reason}
+          </Text>
+        </View>
+        {remarks.map((remark) => (
+          <Text key={remark} variant="chip" color="warning">
+            {remark}
+          </Text>
+        ))}
+      </View>
+      <View className="max-w-[40%] items-end gap-1">
+        <Text variant="secondary" className="text-right">
+          {time}
+        </Text>
+        <Chip label={outcome.label} tone={outcome.tone} />
+      </View>
+    </Container>
+  );
+});

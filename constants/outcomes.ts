@@ -1,0 +1,29 @@
+import type MaterialIcons from "@expo/vector-icons/MaterialIcons";
+
+import type { Tone } from "@/constants/theme";
+import type { CallEvent, CallOutcome } from "@/lib/history/types";
+
+export interface OutcomeAppearance {
+  label: string;
+  icon: keyof typeof MaterialIcons.glyphMap;
+  tone: Tone;
+}
+
+export const OUTCOMES: Record<CallOutcome, OutcomeAppearance> = {
+  allowed: { label: "Allowed", icon: "check-circle", tone: "success" },
+  blocked: { label: "Blocked", icon: "block", tone: "danger" },
+  rejected: { label: "Rejected", icon: "call-end", tone: "warning" },
+  silenced: { label: "Silenced", icon: "notifications-off", tone: "accent" },
+  modified: { label: "Modified", icon: "call-made", tone: "primary" },
+};
+
+const NOT_PLACED: OutcomeAppearance = {
+  label: "Not placed",
+  icon: "phone-disabled",
+  tone: "warning",
+};
+
+/** A call that could not be placed is stored as "blocked", although no rule blocked it. */
+export function getOutcomeAppearance(event: Pick<CallEvent, "outcome" | "notes">) {
+  return event.notes.includes("notPlaced") ? NOT_PLACED : OUTCOMES[event.outcome];
+}
