@@ -22,6 +22,8 @@ export interface SpamEntryInput {
 /** Commands resolve once the change is stored, and reject with a `UserError` otherwise. */
 export interface SpamState {
   status: LoadStatus;
+  /** True when the list can be neither read nor restored, so that loading again cannot help. */
+  isCorrupt: boolean;
   /** Newest first. */
   entries: SpamEntry[];
   /** Does nothing once loaded. Commands load the list themselves. */

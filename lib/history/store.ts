@@ -1,0 +1,95 @@
+import { createStore } from "zustand/vanilla";
+
+import { throwSaveError } from "@/lib/storage/errors";
+import type { StoreServices } from "@/lib/storage/store-services";
+import { isValidEvent } from "@/lib/storage/validators";
+
+import type { CallEvent, HistoryState } from "./types";
+
+const FIRST_PAGE_SIZE = 100;
+const PAGE_SIZE = 250;
+
+/** Stored dates are UTC in one ISO 8601 format, so text order is time order. */
+function compareNewestFirst(first: CallEvent, second: CallEvent): number {
+  return Number(first.at < second.at) - Number(first.at > second.at);
+}
+
+/** Events arrive in time order unless the clock was changed, so the sort is rarely needed. */
+function sortEvents(events: CallEvent[]): CallEvent[] {
+  const isSorted = events.every((event, index) => (events[index - 1] ?? event).at >= event.at);
+  return isSorted ? events : events.sort(compareNewestFirst);
+}
+
+const yieldToRenderer = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+export function createHistoryStore({ database }: StoreServices) {
+  /** Null until loading starts. Clearing the history replaces it, which cancels a load. */
+  let loaded: { seenIds: Set<string>; unpublishedEvents: CallEvent[] } | null = null;
+  let firstPageLoad: Promise<void> = Promise.resolve();
+
+  /** A page can contain an event that a notification has already added or removed. */
+  function takeUnseenEvents(events: CallEvent[]): CallEvent[] {
+    const unseenEvents = events.filter(({ id }) => !loaded?.seenIds.has(id));
+    for (const { id } of unseenEvents) loaded?.seenIds.add(id);
+    return unseenEvents;
+  }
+
+  async function loadPage(cursor: number | null): Promise<void> {
+    const current = loaded;
+    try {
+      const size = cursor === null ? FIRST_PAGE_SIZE : PAGE_SIZE;
+      const { events, nextCursor } = await database.readHistoryPage(cursor, size, isValidEvent);
+      if (!current || current !== loaded) return;
+      current.unpublishedEvents.push(...takeUnseenEvents(events));
+
+      // Publishing when the list has doubled keeps the screens' total work linear.
+      const shownEvents = store.getState().events;
+      const isComplete = nextCursor === null;
+      if (cursor === null || isComplete || current.unpublishedEvents.length >= shownEvents.length) {
+        const allEvents = sortEvents(shownEvents.concat(current.unpublishedEvents.splice(0)));
+        store.setState({ status: "ready", isComplete, events: allEvents });
+      }
+      if (nextCursor !== null) {
+        void yieldToRenderer().then(() => (current === loaded ? loadPage(nextCursor) : undefined));
+      }
+    } catch {
+      if (current !== loaded) return;
+      loaded = null;
+      store.setState({ status: "error", events: [] });
+    }
+  }
+
+  const store = createStore<HistoryState>((set) => ({
+    status: "loading",
+    isComplete: false,
+    events: [],
+
+    loadEvents() {
+      if (!loaded) {
+        loaded = { seenIds: new Set(), unpublishedEvents: [] };
+        set({ status: "loading" });
+        firstPageLoad = loadPage(null);
+      }
+      return firstPageLoad;
+    },
+
+    clearHistory: () => database.clearHistory().catch(throwSaveError),
+  }));
+
+  database.subscribe((event) => {
+    if (event.type === "historyCleared") {
+      loaded = { seenIds: new Set(), unpublishedEvents: [] };
+      store.setState({ status: "ready", isComplete: true, events: [] });
+    } else if (loaded && event.type === "eventsAdded") {
+      const addedEvents = takeUnseenEvents(event.events).reverse();
+      store.setState(({ events }) => ({ events: sortEvents(addedEvents.concat(events)) }));
+    } else if (loaded && event.type === "eventsRemoved") {
+      const removedIds = new Set(event.ids);
+      const isKept = ({ id }: CallEvent) => !removedIds.has(id);
+      for (const id of removedIds) loaded.seenIds.add(id);
+      loaded.unpublishedEvents = loaded.unpublishedEvents.filter(isKept);
+      store.setState(({ events }) => ({ events: events.filter(isKept) }));
+    }
+  });
+  return store;
+}

@@ -1,0 +1,71 @@
+import { assignPriorities, createRule } from "@/lib/rules/rule-list";
+import { throwSaveError } from "@/lib/storage/errors";
+import { getTimestamp, type StoreServices } from "@/lib/storage/store-services";
+import type { Lists } from "@/lib/storage/types";
+import { DOCUMENT_VALIDATORS } from "@/lib/storage/validators";
+import { UserError } from "@/lib/user-error";
+
+import { planImport } from "./plan";
+import type { ImportCommands } from "./types";
+
+export function createImportCommands({ database, clock, ids }: StoreServices): ImportCommands {
+  async function loadLists(): Promise<Lists> {
+    try {
+      const spamEntries = await database.loadSpamEntries(DOCUMENT_VALIDATORS.spamEntries);
+      return { rules: (await database.loadConfiguration()).rules, spamEntries };
+    } catch (cause) {
+      throw new UserError("Couldn’t read your spam list. Please try again.", { cause });
+    }
+  }
+
+  async function saveLists<Result>(update: (lists: Lists) => [Lists, Result]): Promise<Result> {
+    let result!: Result;
+    await loadLists();
+    await database
+      .updateLists((lists) => {
+        const [nextLists, updateResult] = update(lists);
+        result = updateResult;
+        return nextLists;
+      })
+      .catch(throwSaveError);
+    return result;
+  }
+
+  return {
+    previewImport: async (batch) => planImport(await loadLists(), batch),
+
+    importBatch: (batch) =>
+      saveLists(({ rules, spamEntries }) => {
+        const plan = planImport({ rules, spamEntries }, batch);
+        if (plan.limitMessage !== null) throw new UserError(plan.limitMessage);
+
+        const createdAt = getTimestamp(clock);
+        const newRules = plan.additions.rules.map(({ definition, ...state }) => ({
+          ...createRule(definition, ids, createdAt),
+          ...state,
+        }));
+        const newEntries = plan.additions.spamEntries.map((entry) => ({
+          ...entry,
+          id: ids.createId(),
+        }));
+        const lists = {
+          rules: newRules.length > 0 ? assignPriorities([...rules, ...newRules]) : rules,
+          spamEntries: newEntries.length > 0 ? [...newEntries, ...spamEntries] : spamEntries,
+        };
+        return [lists, { ...plan, addedRuleIds: newRules.map(({ id }) => id) }];
+      }),
+
+    removePack: (packId) =>
+      saveLists((lists) => {
+        const isKept = (item: { sourcePackId: string | null }) => item.sourcePackId !== packId;
+        const rules = assignPriorities(lists.rules.filter(isKept));
+        const spamEntries = lists.spamEntries.filter(isKept);
+        const ruleCount = lists.rules.length - rules.length;
+        const spamEntryCount = lists.spamEntries.length - spamEntries.length;
+        return [
+          { rules, spamEntries },
+          { ruleCount, spamEntryCount },
+        ];
+      }),
+  };
+}

@@ -1,0 +1,28 @@
+import type { ActionDefinition, ConditionDefinition, RuleDefinition } from "./types";
+
+function serializeParams(params: object): string[] {
+  return Object.entries(params)
+    .map(([name, value]) =>
+      JSON.stringify([name, Array.isArray(value) ? [...new Set(value)].sort() : value]),
+    )
+    .sort();
+}
+
+function serializeSteps(steps: (ConditionDefinition | ActionDefinition)[]): string[] {
+  return steps
+    .map((step) =>
+      JSON.stringify([step.type, "negate" in step && step.negate, serializeParams(step.params)]),
+    )
+    .sort();
+}
+
+/** Equal for duplicate rules. Ignores names, ids and the order of conditions, actions and lists. */
+export function getRuleFingerprint(rule: RuleDefinition): string {
+  const { direction, matchMode, conditions, actions } = rule;
+  return JSON.stringify([
+    direction,
+    matchMode,
+    serializeSteps(conditions),
+    serializeSteps(actions),
+  ]);
+}

@@ -1,0 +1,126 @@
+import { listCandidatePatterns } from "@/lib/phone/pattern";
+import type { Change, StorageContext } from "@/lib/storage/context";
+import { createDocument, type DocumentDefinition } from "@/lib/storage/document";
+import { ignoreError } from "@/lib/storage/errors";
+import { isRecord } from "@/lib/storage/format";
+import { createLazyValue } from "@/lib/storage/lazy-value";
+import { readValidValues } from "@/lib/storage/recovery";
+import type { Validator } from "@/lib/storage/types";
+import type { Write } from "@/lib/storage/value-store";
+
+import type { SpamEntry } from "./types";
+
+/** The normalized patterns alone, which is all that a call reads. */
+const INDEX_KEY = "spam-index";
+
+/** Hits since the list was last written. They have their own key so that a hit writes few bytes. */
+interface NewHits {
+  count: number;
+  lastHitAt: string;
+}
+
+const getHitsKey = (pattern: string) => `spam-hits/${pattern}`;
+const listPatterns = (entries: SpamEntry[]) => entries.map(({ normalized }) => normalized);
+const isNewHits = (value: unknown) =>
+  isRecord(value) && Number.isInteger(value.count) && typeof value.lastHitAt === "string";
+const isPatternList = (value: unknown): value is string[] =>
+  Array.isArray(value) && value.every((pattern) => typeof pattern === "string");
+
+const SPAM_DOCUMENT: DocumentDefinition<SpamEntry[]> = {
+  key: "spam-list",
+  isWellFormed: (value) =>
+    Array.isArray(value) &&
+    value.every((entry) => isRecord(entry) && typeof entry.normalized === "string"),
+  createDefault: () => [],
+  listDerivedWrites: (entries) => [[INDEX_KEY, listPatterns(entries)]],
+};
+
+function addHits(entry: SpamEntry, { count, lastHitAt }: NewHits): SpamEntry {
+  return { ...entry, hits: entry.hits + count, lastHitAt };
+}
+
+/** Only `findPattern` and `loadIndex` may run outside the write queue. */
+export function createSpamRepository(context: StorageContext) {
+  const document = createDocument(context, SPAM_DOCUMENT);
+  /** The list with all of its hits. Null until a screen needs it. */
+  let loaded: { entries: SpamEntry[]; hitsKeys: Set<string> } | null = null;
+
+  const index = createLazyValue(async () => {
+    const storedPatterns = (await context.values.readValue(INDEX_KEY))?.data;
+    if (isPatternList(storedPatterns)) return new Set(storedPatterns);
+
+    const patterns = listPatterns(await document.load());
+    await context.values.commit([[INDEX_KEY, patterns]]).catch(ignoreError);
+    return new Set(patterns);
+  });
+
+  function setLoaded(entries: SpamEntry[], hitsKeys: Iterable<string>): void {
+    loaded = { entries, hitsKeys: new Set(hitsKeys) };
+    context.publish({ type: "spamEntriesChanged", entries });
+  }
+
+  async function loadEntries(isValid = SPAM_DOCUMENT.isWellFormed): Promise<SpamEntry[]> {
+    if (loaded) return loaded.entries;
+
+    await index.getValue();
+    const storedEntries = await document.loadValidated(isValid);
+    const patterns = listPatterns(storedEntries);
+    const newHits = await readValidValues<NewHits>(context, patterns.map(getHitsKey), isNewHits);
+    const entries = storedEntries.map((entry) => {
+      const hits = newHits.get(getHitsKey(entry.normalized));
+      return hits ? addHits(entry, hits) : entry;
+    });
+    index.setValue(new Set(patterns));
+    setLoaded(entries, newHits.keys());
+    return entries;
+  }
+
+  /** `entries` derive from `loadEntries` and so include the new hits, whose keys are deleted. */
+  function stageEntries(entries: SpamEntry[]): Change {
+    const change = document.stageValue(entries);
+    const deletions = Array.from(loaded?.hitsKeys ?? [], (key): Write => [key, null]);
+    return {
+      writes: [...change.writes, ...deletions],
+      onCommit() {
+        change.onCommit();
+        index.setValue(new Set(listPatterns(entries)));
+        setLoaded(entries, []);
+      },
+    };
+  }
+
+  /** Null when the entry was deleted during the call. */
+  async function stageHit(pattern: string, lastHitAt: string): Promise<Change | null> {
+    if (!(await index.getValue()).has(pattern)) return null;
+    const key = getHitsKey(pattern);
+    const earlierHits = (await readValidValues<NewHits>(context, [key], isNewHits)).get(key);
+    return {
+      writes: [[key, { count: (earlierHits?.count ?? 0) + 1, lastHitAt }]],
+      onCommit() {
+        if (!loaded) return;
+        const entries = loaded.entries.map((entry) =>
+          entry.normalized === pattern ? addHits(entry, { count: 1, lastHitAt }) : entry,
+        );
+        setLoaded(entries, [...loaded.hitsKeys, key]);
+      },
+    };
+  }
+
+  return {
+    loadIndex: index.getValue,
+    loadEntries,
+    stageEntries,
+    stageHit,
+    repairCopy: document.repairCopy,
+
+    async findPattern(number: string): Promise<string | null> {
+      const patterns = await index.getValue();
+      return listCandidatePatterns(number).find((pattern) => patterns.has(pattern)) ?? null;
+    },
+
+    async quarantineIfCorrupt(isValid: Validator): Promise<void> {
+      await document.quarantineIfCorrupt(isValid);
+      await loadEntries(isValid);
+    },
+  };
+}
