@@ -5,6 +5,8 @@ import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { QueryProvider } from "@/components/query-provider";
+import { StoresProvider } from "@/components/stores-provider";
 import { SnackbarProvider } from "@/components/ui";
 import { useAppFonts } from "@/hooks/use-app-fonts";
 import { useNavigationTheme } from "@/hooks/use-navigation-theme";
@@ -27,7 +29,11 @@ export default function RootLayout() {
       <ThemeProvider value={navigationTheme}>
         <SnackbarProvider>
           <StatusBar style="auto" />
-          <Stack screenOptions={{ headerShown: false }} />
+          <QueryProvider>
+            <StoresProvider>
+              <Stack screenOptions={{ headerShown: false }} />
+            </StoresProvider>
+          </QueryProvider>
         </SnackbarProvider>
       </ThemeProvider>
     </GestureHandlerRootView>
