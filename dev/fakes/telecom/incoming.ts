@@ -65,9 +65,12 @@ function createIncomingSession(device: Device, isBypassed: boolean) {
       timers.push(setTimeout(questionTimeout.resolve, QUESTION_TIMEOUT_MS));
       return true;
     },
-    finish() {
+    expireQuestion() {
       applyFallback();
       questionTimeout.resolve();
+    },
+    finish() {
+      session.expireQuestion();
       timers.forEach(clearTimeout);
     },
   };

@@ -65,6 +65,8 @@ export function createFakeTelecom(
 
   return {
     callControl,
+    /** Leaves the open question unanswered, without waiting for its 10 seconds. */
+    expireQuestion: () => activeRequests.forEach(({ session }) => session.expireQuestion()),
     ...createIncomingCalls(device, runTask),
     ...createOutgoingCalls(device, runTask),
   };

@@ -93,6 +93,7 @@ export function createOutgoingSession(
       timers.push(setTimeout(questionTimeout.resolve, QUESTION_TIMEOUT_MS));
       return true;
     },
+    expireQuestion: questionTimeout.resolve,
     finish() {
       cancelIntoPending();
       phase = "settled";

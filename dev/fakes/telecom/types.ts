@@ -52,6 +52,8 @@ export interface CallSession {
   respond(response: CallResponse): ResponseStatus;
   applyFallback(): void;
   holdForQuestion(defaultResponse: CallResponse): boolean;
+  /** Fires the deadline and the question timeout now. */
+  expireQuestion(): void;
   finish(): void;
 }
 
