@@ -77,7 +77,11 @@ export function createResult(
 ): CallResult {
   const decisionTimeMs = heldDefaults || decided.exemption ? null : elapsedMs;
   const applied = { ...createAppliedResult(decided, response), decisionTimeMs };
-  const timeoutNotes: CallNote[] = heldDefaults ? [] : ["timeout"];
+  // A redirect needs a SIM, so without one the call is cancelled and placed again even on time.
+  const lacksSim =
+    response.action === "redirect" &&
+    (response.subscriptionId ?? decided.context.call.subscriptionId) === null;
+  const timeoutNotes: CallNote[] = heldDefaults || lacksSim ? [] : ["timeout"];
 
   switch (status) {
     case "applied":
