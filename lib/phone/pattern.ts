@@ -7,6 +7,7 @@ import { extractDigits, foldToAscii, isNumeric, removeSeparators } from "@/lib/p
 import { normalizePhoneNumber } from "@/lib/phone/normalize";
 import { normalizeRangePrefix } from "@/lib/phone/range-prefix";
 import type { RegionCode } from "@/lib/phone/region";
+import { formatCount } from "@/lib/text";
 
 export type PatternResult =
   { isValid: true; normalized: string; isRange: boolean } | { isValid: false; message: string };
@@ -39,7 +40,7 @@ function rejectPattern(message: string): PatternResult {
 /** Validates a number or a range as the user typed it. A range keeps its "*" in `normalized`. */
 export function parsePattern(input: string, homeRegion: RegionCode): PatternResult {
   if (input.length > MAX_PATTERN_INPUT_LENGTH) {
-    return rejectPattern(`At most ${MAX_PATTERN_INPUT_LENGTH.toLocaleString("en-US")} characters`);
+    return rejectPattern(`At most ${formatCount(MAX_PATTERN_INPUT_LENGTH, "character")}`);
   }
   const pattern = removeSeparators(foldToAscii(input));
   if (pattern === "") return rejectPattern("Enter a number");

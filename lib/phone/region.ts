@@ -18,6 +18,11 @@ export function getCallingCode(region: RegionCode): string {
   return getCountryCallingCode(region, metadata);
 }
 
+/** False for a region that shares another's calling code, such as Canada or Jersey. */
+export function isMainRegion(region: RegionCode): boolean {
+  return metadata.country_calling_codes[getCallingCode(region)]?.[0] === region;
+}
+
 export function hasCallingCode(normalized: string, region: RegionCode): boolean {
   return normalized.startsWith(`+${getCallingCode(region)}`);
 }
@@ -30,8 +35,8 @@ export function getNumberRegion(normalized: string): RegionCode | null {
 /** An unassigned number under a shared calling code belongs to that code's main region. */
 export function isNumberFromRegion(normalized: string, region: RegionCode): boolean {
   if (!hasCallingCode(normalized, region)) return false;
-  const mainRegion = metadata.country_calling_codes[getCallingCode(region)]?.[0];
-  return (getNumberRegion(normalized) ?? mainRegion) === region;
+  const numberRegion = getNumberRegion(normalized);
+  return numberRegion ? numberRegion === region : isMainRegion(region);
 }
 
 /** True for a number from outside `homeRegion`, also when both share a calling code. */

@@ -49,7 +49,7 @@ function joinNote(parts: string[]): string | null {
   const note = parts.filter((part) => part !== "").join(", ");
   return (
     truncateText(note, MAX_NOTE_LENGTH)
-      .replace(/\s*\n\s*/g, " ")
+      .replace(/[\s\x00-\x1F]+/g, " ")
       .trim() || null
   );
 }

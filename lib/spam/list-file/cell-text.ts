@@ -13,7 +13,7 @@ const ZERO_DECIMALS = /^(\d{6,})[.,]0+$/;
 const HASH_COMMENT = /\s#(?:\s+(?![\s#])|(?=[^\s#\d]))/;
 /** A number and then words, but not the "xxxx" that stands for digits. */
 const NUMBER_BEFORE_WORDS =
-  /^([+(\d][\d ()./-]{4,40}[\d*])[\s,;:|–—-]+(?!x+\b)(?=\(?[a-z\u00C0-\u1FFF\u3040-\uD7FF])/i;
+  /^([+(\d][\d \u00A0\u202F()./-]{4,40}[\d*])[\s,;:|–—-]+(?!x+\b)(?=\(?[a-z\u00C0-\u1FFF\u3040-\uD7FF])/i;
 
 export interface CellText {
   number: string;

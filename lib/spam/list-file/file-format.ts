@@ -25,7 +25,8 @@ const UNSUPPORTED_FORMATS = [
     message: "This is a web page or a formatted document. Save it as CSV or plain text.",
   },
   {
-    signature: /[\x00-\x08]/,
+    // Binary data and UTF-16 text have many control characters; one stray one is harmless.
+    signature: /(?:[\x00-\x08][^\x00-\x08]*){4}/,
     message: "This file isn't readable text. Save it as CSV UTF-8 and import that.",
   },
 ];

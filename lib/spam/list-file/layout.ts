@@ -1,3 +1,4 @@
+import { isDateText } from "@/lib/phone/date-text";
 import { splitCellText } from "@/lib/spam/list-file/cell-text";
 import { BARE_INTEGER } from "@/lib/spam/list-file/read-cell";
 import { isComment, type Row } from "@/lib/spam/list-file/rows";
@@ -17,19 +18,23 @@ export interface Layout {
 export const MAX_COLUMN_COUNT = 100;
 const SAMPLE_ROW_COUNT = 40;
 const MAX_SAMPLE_CELL_COUNT = 800;
+/** Between sampled rows, ids differ by less than this. */
+const MAX_ID_GAP = 1_000;
 
 // The content decides. A header only settles what digits alone cannot.
 const PHONE_HEADER = /phone|caller|pattern|^(?:tel|mobile|number$)/i;
-const NON_PHONE_HEADER = /(?:\b|_)(?:id|count|calls|zip|amount)\b|date|time|[a-z]Id\b|account/;
-const NUMERIC_START = /^[+(*#]*\d|^[+*]/;
-
-function hasNumericCell(row: Row): boolean {
-  const cells = row.cells.slice(0, MAX_COLUMN_COUNT);
-  return !isComment(row.text) && cells.some((cell) => isNumericCell(cell));
-}
+const NON_PHONE_HEADER = /(?:id|count|calls|zip|amount)$|date|time|account/i;
+const NUMERIC_TEXT = /^[+(*#\d][\d\s+().,*#?/E-]*$/;
+/** Three digits in a row that are not a year. */
+const DIGIT_RUN = /(?:^|\D)(?!(?:19|20)\d\d(?!\d))\d{3}/;
 
 function isNumericCell(cell: string): boolean {
-  return NUMERIC_START.test(splitCellText(cell).number);
+  const { number } = splitCellText(cell);
+  return NUMERIC_TEXT.test(number) && /\d\D*\d\D*\d/.test(number) && !isDateText(number);
+}
+
+function hasNumericCell(row: Row): boolean {
+  return !isComment(row.text) && row.cells.slice(0, MAX_COLUMN_COUNT).some(isNumericCell);
 }
 
 /** Spreads the sample over the list, since a sorted list starts with its odd rows. */
@@ -44,19 +49,19 @@ function sampleRows(rows: Row[]): string[][] {
 }
 
 function isSequence(cells: string[]): boolean {
-  const first = Number(cells[0]);
-  const step = Number(cells[1]) - first;
-  const isEvenlySpaced = cells.every((cell, index) => Number(cell) === first + index * step);
-  return cells.length > 1 && isEvenlySpaced && cells.every((cell) => BARE_INTEGER.test(cell));
+  const gaps = cells.slice(1).map((cell, index) => Number(cell) - Number(cells[index]));
+  const isCountingUp = gaps.length > 0 && gaps.every((gap) => gap > 0 && gap <= MAX_ID_GAP);
+  return isCountingUp && cells.every((cell) => BARE_INTEGER.test(cell));
 }
 
 function scoreColumn(cells: string[], title: string, getScore: CellScorer): number {
   const score = sumScores(cells, getScore);
-  if (PHONE_HEADER.test(title)) return score + cells.filter(isNumericCell).length / 2;
+  if (PHONE_HEADER.test(title)) {
+    return score + cells.filter(isNumericCell).length * CELL_SCORES.ambiguous;
+  }
 
   const isFormatted = cells.some((cell) => getScore(cell) > CELL_SCORES.valid);
-  const isOtherData = NON_PHONE_HEADER.test(title) || NON_PHONE_HEADER.test(title.toLowerCase());
-  if (isOtherData && !isFormatted) return 0;
+  if (NON_PHONE_HEADER.test(title) && !isFormatted) return 0;
   // Ids count up, and so does a block of numbers, which wins only where nothing else does.
   return isSequence(cells) ? score / CELL_SCORES.formatted : score;
 }
@@ -76,8 +81,11 @@ export function detectLayout(rows: Row[], getScore: CellScorer): Layout | null {
   const firstNumericIndex = rows.findIndex(hasNumericCell);
   if (firstNumericIndex < 0) return null;
 
-  const dataRows = rows.slice(firstNumericIndex);
-  const sample = sampleRows(dataRows);
+  // A row above the first number is a title, unless it may hold a mistyped number.
+  const dataRows = rows.filter(
+    (row, index) => index >= firstNumericIndex || DIGIT_RUN.test(row.text),
+  );
+  const sample = sampleRows(rows.slice(firstNumericIndex));
   const columnCount = Math.max(...sample.map((cells) => cells.length));
   const columns = Array.from({ length: columnCount }, (_, index) =>
     sample.map((cells) => cells[index] ?? ""),

@@ -18,6 +18,7 @@ const NUMBER_START = /^[+(\d*#?]/;
 const INNER_WILDCARD = /[*#?].*\d/;
 /** Digits alone may also be an id, a count or a timestamp. */
 export const BARE_INTEGER = /^[1-9]\d*$/;
+/** Up to this length, digits that start like the calling code are usually an area code. */
 const MAX_NATIONAL_LOOKALIKE_LENGTH = 10;
 
 function rejectCell(reason: string): CellReading {
@@ -35,20 +36,20 @@ function findNonNumberReason(text: string): string | null {
 }
 
 /** A spreadsheet stores a number as an integer, which drops a leading "+" or 0. */
-function restoreNumber(digits: string, homeRegion: RegionCode): PhoneNumber | null {
+function restoreNumber(digits: string, homeRegion: RegionCode): PhoneNumber | undefined {
   const hasHomeCallingCode =
     digits.length > MAX_NATIONAL_LOOKALIKE_LENGTH && digits.startsWith(getCallingCode(homeRegion));
   const candidates = hasHomeCallingCode
     ? [`+${digits}`, digits, `0${digits}`]
     : [digits, `0${digits}`, `+${digits}`];
+
+  let unassigned: PhoneNumber | undefined;
   for (const candidate of candidates) {
     const parsed = parseNumber(candidate, homeRegion);
     if (parsed?.isValid()) return parsed;
+    if (!unassigned && parsed?.isPossible()) unassigned = parsed;
   }
-  const unassigned = parseNumber(digits, homeRegion);
-  if (unassigned?.isPossible()) return unassigned;
-  const unassignedForeign = parseNumber(`+${digits}`);
-  return unassignedForeign?.isPossible() ? unassignedForeign : null;
+  return unassigned;
 }
 
 /** Reads one cell as a number or a range, or says why it is neither. */

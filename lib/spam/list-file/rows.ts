@@ -21,8 +21,9 @@ const SAMPLE_TEXT_LENGTH = 100_000;
 const SAMPLE_LINE_COUNT = 40;
 const SAMPLE_LINE_LENGTH = 500;
 
+/** Code fences count as comments, because lists are pasted from chats and web pages. */
 export function isComment(line: string): boolean {
-  return /^\s*"?(?:#(?!\d)|\/\/)/.test(line);
+  return /^\s*"?(?:#(?!\d)|\/\/|```)/.test(line);
 }
 
 function splitLine(line: string, delimiter: string): string[] {
@@ -63,6 +64,10 @@ function parseRows(text: string, delimiter: string): Row[] | null {
     if (row.cells.some((cell) => cell !== "")) rows.push(row);
     lineNumber += lineCount;
   };
+  // A stray quote makes one field of the lines after it, so each of them is read alone.
+  const addSingleLine = (line: string) => {
+    if (!isOverLimit()) addRow(line, splitLine(line, delimiter), 1);
+  };
 
   Papa.parse<string[]>(text, {
     delimiter,
@@ -72,10 +77,7 @@ function parseRows(text: string, delimiter: string): Row[] | null {
       const lines = rowText.split("\n");
       offset = meta.cursor;
       if (errors.length === 0) addRow(rowText, data, lines.length);
-      // A stray quote makes one field of the lines after it, so read each of them alone.
-      for (const line of errors.length > 0 ? lines : []) {
-        if (!isOverLimit()) addRow(line, splitLine(line, delimiter), 1);
-      }
+      else lines.forEach(addSingleLine);
       if (isOverLimit()) parser.abort();
     },
   });
