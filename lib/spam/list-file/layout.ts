@@ -48,6 +48,14 @@ function sampleRows(rows: Row[]): string[][] {
     .map((row) => row.cells.slice(0, MAX_COLUMN_COUNT));
 }
 
+/** Returns the column titles, or none when `row` is the title of the list, such as "Spam calls". */
+function readHeader(row: Row | undefined, columnCount: number): string[] {
+  if (!row || row.cells.length < columnCount) return [];
+  if (columnCount === 1)
+    return /^\w+$/.test(row.text) || PHONE_HEADER.test(row.text) ? row.cells : [];
+  return row.cells.filter((title) => title !== "").length > 1 ? row.cells : [];
+}
+
 function isSequence(cells: string[]): boolean {
   const gaps = cells.slice(1).map((cell, index) => Number(cell) - Number(cells[index]));
   const isCountingUp = gaps.length > 0 && gaps.every((gap) => gap > 0 && gap <= MAX_ID_GAP);
@@ -90,14 +98,12 @@ export function detectLayout(rows: Row[], getScore: CellScorer): Layout | null {
   const columns = Array.from({ length: columnCount }, (_, index) =>
     sample.map((cells) => cells[index] ?? ""),
   );
-  const header = rows[firstNumericIndex - 1]?.cells ?? [];
-  const hasColumnTitles = header.filter((title) => title !== "").length >= columnCount;
-  if (!hasColumnTitles && isFlatList(sample, columns, getScore)) {
-    return { dataRows, header: [], numberColumn: "all", otherNumberColumns: [] };
+  const header = readHeader(rows[firstNumericIndex - 1], columnCount);
+  if (header.length === 0 && isFlatList(sample, columns, getScore)) {
+    return { dataRows, header, numberColumn: "all", otherNumberColumns: [] };
   }
 
-  const titles = header.length >= columnCount ? header : [];
-  const scores = columns.map((cells, index) => scoreColumn(cells, titles[index] ?? "", getScore));
+  const scores = columns.map((cells, index) => scoreColumn(cells, header[index] ?? "", getScore));
   const bestScore = Math.max(...scores);
   if (bestScore === 0) return null;
 
@@ -107,5 +113,5 @@ export function detectLayout(rows: Row[], getScore: CellScorer): Layout | null {
       ? [index]
       : [],
   );
-  return { dataRows, header: titles, numberColumn, otherNumberColumns };
+  return { dataRows, header, numberColumn, otherNumberColumns };
 }

@@ -16,6 +16,8 @@ describe("layouts", () => {
     ["a byte order mark and CRLF", "\uFEFF3125550111\r\n4155550122\r\n"],
     ["CR line ends", "3125550111\r4155550122"],
     ["a title", "2026 list,\nSaved,2026-12-01\nname,number\nA,3125550111\nB,4155550122"],
+    ["a title that ends like a count", "Spam calls\n3125550111\n4155550122"],
+    ["a comment that mentions a date", "# Updated today\n3125550111\n4155550122"],
     ["empty rows", ",\n\nA,3125550111\n,\n\nB,4155550122\n,\n,\n"],
     ["quoted text formulas", '"=""3125550111""",A\n="4155550122",B'],
     ["leading apostrophes", "'+13125550111\n'+14155550122"],
