@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+
+import { TabHeader, TopTabs } from "@/components/ui";
+
+import { CallsTab } from "./calls-tab";
+import { DataTab } from "./data-tab";
+import { DeviceTab } from "./device-tab";
+import { PermissionsTab } from "./permissions-tab";
+
+const TAB_CONTENTS = {
+  calls: CallsTab,
+  device: DeviceTab,
+  permissions: PermissionsTab,
+  data: DataTab,
+};
+
+const TAB_OPTIONS = [
+  { value: "calls", label: "Calls" },
+  { value: "device", label: "Device" },
+  { value: "permissions", label: "Permissions" },
+  { value: "data", label: "Data" },
+] as const;
+
+export function SimulatorPanel() {
+  const [tab, setTab] = useState<keyof typeof TAB_CONTENTS>("calls");
+  const TabContent = TAB_CONTENTS[tab];
+
+  return (
+    <View role="region" aria-label="Simulator" className="flex-1 bg-background">
+      <TabHeader title="Simulator" />
+      <TopTabs options={TAB_OPTIONS} value={tab} onChange={setTab} />
+      <ScrollView key={tab} keyboardShouldPersistTaps="handled">
+        <View className="gap-2 px-4 pb-6 pt-3">
+          <TabContent />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
