@@ -2,9 +2,9 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { Button, FilterPill, SegmentedControl, TextField } from "@/components/ui";
+import { toDeliveredNumber } from "@/lib/phone/delivered-number";
 
 import { listEnabledSims } from "../fakes/device-state";
-import { toDeliveredNumber } from "../fakes/telecom/dialing";
 import { trackCall, useCallStore } from "./call-store";
 import { useDeviceState, usePhone } from "./simulator-context";
 

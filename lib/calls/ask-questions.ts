@@ -26,12 +26,16 @@ export function decideWithAnswers(
     return questionPrompt.askQuestion({ id, text, callDescription });
   }
 
+  async function dismissPrompt(id: string): Promise<void> {
+    await questionPrompt.dismissQuestion(id);
+  }
+
   async function askQuestion(condition: QuestionCondition) {
     if (hasTimedOut) return createReading(null);
     const questionId = `${requestId}:${condition.id}`;
     const answer = await resolveBefore(promptUser(questionId, condition.params.text), timeout);
     // The call does not wait for the dismissal. A prompt that remains is removed at the next start.
-    void Promise.allSettled([questionPrompt.dismissQuestion(questionId)]);
+    void Promise.allSettled([dismissPrompt(questionId)]);
     return createReading(answer);
   }
 

@@ -6,12 +6,13 @@ import type { CallServices } from "@/lib/services/types";
 import { buildEvent } from "./build-event";
 import type { CallResult } from "./call-result";
 import { createFactReaders } from "./fact-readers";
+import { findConfiguration } from "./find-configuration";
 import { type CallDetails, limitCallerId, parseCall } from "./parse-call";
 import { resolveBeforeReadTimeout } from "./timeouts";
 
 /** Parses a call that was not evaluated. Resolves with null when the settings are unreadable. */
 async function loadContext(details: CallDetails, services: CallServices) {
-  const configuration = await resolveBeforeReadTimeout(services.database.loadConfiguration());
+  const configuration = await findConfiguration(services.database);
   if (!configuration) return null;
   const call = parseCall(details, configuration.settings.homeRegion);
   return { call, facts: new FactCache(createFactReaders(call, [], services)) };

@@ -4,8 +4,8 @@ import type { CallServices } from "@/lib/services/types";
 
 import { type CallResult, createFailedResult, createUnchangedResult } from "./call-result";
 import { findExemption, findNumberExemption } from "./exemptions";
+import { findConfiguration } from "./find-configuration";
 import { parseCall } from "./parse-call";
-import { resolveBeforeReadTimeout } from "./timeouts";
 
 /** Describes a call that native code has already let through. */
 async function createBypassedResult(
@@ -14,7 +14,7 @@ async function createBypassedResult(
   services: CallServices,
 ): Promise<CallResult> {
   const result = createUnchangedResult(reason === "noActiveRules" ? [] : [reason]);
-  const configuration = await resolveBeforeReadTimeout(services.database.loadConfiguration());
+  const configuration = await findConfiguration(services.database);
   if (!configuration) return result;
 
   const { homeRegion, hidePrefix } = configuration.settings;

@@ -4,7 +4,7 @@ import { buildResponse, decideCall } from "@/lib/calls/decide-call";
 import { createFactReaders } from "@/lib/calls/fact-readers";
 import { type CallDetails, parseCall } from "@/lib/calls/parse-call";
 import type { CallEvent, RecordedEnvironment } from "@/lib/history/types";
-import { parseNumber } from "@/lib/phone/library";
+import { toDeliveredNumber } from "@/lib/phone/delivered-number";
 import type { CallContext } from "@/lib/rules/engine/call-context";
 import { FactCache } from "@/lib/rules/engine/facts";
 import type { PermissionName } from "@/lib/services/permissions";
@@ -25,11 +25,10 @@ export async function testCall(input: TestCallInput, services: CallServices): Pr
   const statuses = await services.permissions.getStatuses();
   const { homeRegion } = configuration.settings;
 
-  // Android delivers a valid dialed number in E.164.
-  const parsed = /^[\d+ ().-]+$/.test(input.number ?? "")
-    ? parseNumber(input.number ?? "", homeRegion)
-    : undefined;
-  const details = { ...input, number: parsed?.isValid() ? parsed.number : input.number };
+  const details =
+    input.direction === "outgoing"
+      ? { ...input, number: toDeliveredNumber(input.number ?? "", homeRegion) }
+      : input;
   const call = parseCall(details, homeRegion);
 
   /** A real call could not read the value without its permission, so neither does a test. */

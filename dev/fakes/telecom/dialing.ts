@@ -1,22 +1,6 @@
-import { removeSeparators } from "@/lib/phone/characters";
-import { splitDialString } from "@/lib/phone/dial-string";
-import { parseNumber } from "@/lib/phone/library";
-import type { RegionCode } from "@/lib/phone/region";
 import type { CallDirection, RuleMirror } from "@/lib/services/call-control";
 
 import { type DeviceState, getDeviceEpochMs, listEnabledSims } from "../device-state";
-
-/** Converts a typed dial string to what Android hands to the redirection service. */
-export function toDeliveredNumber(typedNumber: string, region: RegionCode): string {
-  const { gsmPrefix, number } = splitDialString(typedNumber);
-  const dialString = gsmPrefix + removeSeparators(number);
-
-  const hasCallerIdPrefix = /^(?:[#*]31#|\*67)\+?\d+$/.test(dialString);
-  if (hasCallerIdPrefix) return dialString.replace(/\D/g, "");
-
-  const parsed = /^\+?\d+$/.test(dialString) ? parseNumber(dialString, region) : undefined;
-  return parsed?.isValid() ? parsed.number : dialString;
-}
 
 /** Null means that Android asks the user for the SIM. */
 export function getDefaultSubscriptionId(state: DeviceState): number | null {

@@ -129,11 +129,7 @@ export function createIncomingCalls(device: Device, runTask: RunTask) {
     if (!isScreened(state, input.number)) {
       return { direction: "incoming", status: "rang", subscriptionId, responseCount: 0 };
     }
-    const [screening] = await Promise.all([
-      screenCall(input, subscriptionId),
-      input.isDeliveredTwice && screenCall(input, subscriptionId),
-    ]);
-    return { direction: "incoming", subscriptionId, ...screening };
+    return { direction: "incoming", subscriptionId, ...(await screenCall(input, subscriptionId)) };
   }
 
   return { receiveCall, hangUp: () => ringingCalls.forEach((call) => call.stopRinging()) };

@@ -1,13 +1,9 @@
+import { toDeliveredNumber } from "@/lib/phone/delivered-number";
 import { isEmergencyNumber } from "@/lib/phone/exempt-numbers";
 import type { BypassReason } from "@/lib/services/call-control";
 
 import { type Device, getDeviceEpochMs, isGranted } from "../device-state";
-import {
-  applyHiddenDialRewrites,
-  getDefaultSubscriptionId,
-  hasActiveRule,
-  toDeliveredNumber,
-} from "./dialing";
+import { applyHiddenDialRewrites, getDefaultSubscriptionId, hasActiveRule } from "./dialing";
 import { createOutgoingSession } from "./outgoing-session";
 import type { OutgoingCallInput, OutgoingCallResult, RunTask } from "./types";
 

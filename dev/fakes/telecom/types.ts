@@ -19,8 +19,6 @@ export interface IncomingCallInput {
   /** Defaults to the first enabled SIM. Null simulates a phone that does not tell. */
   subscriptionId?: number | null;
   verificationStatus?: VerificationStatus;
-  /** Some phones hand one call to the screening service twice. */
-  isDeliveredTwice?: boolean;
 }
 
 export interface OutgoingCallResult {

@@ -1,0 +1,262 @@
+import { describe, expect, it, vi } from "vitest";
+
+import { buildPermissions, setPermission } from "@/dev/fakes/device-state";
+import { buildCondition, buildRule } from "@/tests/support/builders";
+import {
+  buildIncomingRule,
+  CLIENT_A,
+  CLIENT_A_NUMBER,
+  installFakeTimers,
+  setUpPhone,
+  STRANGER_NUMBER,
+} from "@/tests/support/call-phone";
+
+const NOT_IN_CONTACTS = buildCondition("notInContacts");
+const SPAM_RULE = buildRule();
+const CONTACTS_ONLY_RULE = buildIncomingRule([NOT_IN_CONTACTS], "reject");
+const BLOCK_ALL_RULE = buildIncomingRule([buildCondition("anyCall")], "block");
+const HOUR_MS = 3_600_000;
+
+installFakeTimers();
+
+describe("spam patterns", () => {
+  it.each([
+    ["FR", "0162*", "0162000001", "blocked"],
+    ["FR", "019900*", "0199001234", "blocked"],
+    ["FR", "019900*", "+33199001234", "blocked"],
+    ["FR", "019900*", "0033199001234", "blocked"],
+    ["RU", "+7912*", "89123456789", "blocked"],
+    ["BR", "+5511*", "01511912345678", "blocked"],
+    ["US", "1925", "1925", "blocked"],
+    ["US", "1925", "+19255550100", "rang"],
+    ["US", "+1392*", "ExampleBank", "rang"],
+  ])(
+    "at home in %s, the entry %s and a call from %s: %s",
+    async (region, pattern, from, status) => {
+      const setup = { device: { region }, rules: [SPAM_RULE], spamPatterns: [pattern] };
+      const { receive } = await setUpPhone(setup);
+
+      expect((await receive(from)).status).toBe(status);
+    },
+  );
+
+  it("gives the hit to the most specific entry", async () => {
+    const spamPatterns = ["+3120*", "+3120555*"];
+    const { receive, stores } = await setUpPhone({ rules: [SPAM_RULE], spamPatterns });
+
+    await receive(STRANGER_NUMBER);
+
+    expect(stores.spam.getState().entries).toMatchObject([
+      { normalized: "+3120555*", hits: 1 },
+      { normalized: "+3120*", hits: 0 },
+    ]);
+  });
+
+  it.each([
+    ["+902125550100", "rang"],
+    ["+902125550101", "blocked"],
+  ])("a range that covers a contact, with NOT in contacts: %s %s", async (number, status) => {
+    const { receive } = await setUpPhone({
+      device: { contacts: [{ ...CLIENT_A, numbers: ["+902125550100"] }] },
+      rules: [buildIncomingRule([buildCondition("inSpamList"), NOT_IN_CONTACTS], "block")],
+      spamPatterns: ["+902*"],
+    });
+
+    expect((await receive(number)).status).toBe(status);
+  });
+
+  it.each([
+    ["0212345678", "rang"],
+    ["0612345678", "rejected"],
+  ])("keeps Italy's leading zero, so that +3902* decides %s: %s", async (number, status) => {
+    const milan = buildCondition("numberMatches", { params: { pattern: "+3902*" } });
+    const { receive } = await setUpPhone({
+      device: { region: "IT", contacts: [] },
+      rules: [buildIncomingRule([milan], "allow"), CONTACTS_ONLY_RULE],
+    });
+
+    expect((await receive(number)).status).toBe(status);
+  });
+});
+
+describe("a rule that rejects strangers", () => {
+  it("lets a contact saved in national format ring from its international number", async () => {
+    const device = { region: "FR", contacts: [{ ...CLIENT_A, numbers: ["06 39 98 12 34"] }] };
+    const { receive } = await setUpPhone({ device, rules: [CONTACTS_ONLY_RULE] });
+
+    expect((await receive("+33639981234")).status).toBe("rang");
+  });
+
+  it("lets every number ring without the contacts permission", async () => {
+    const device = { permissions: buildPermissions(["contacts"]) };
+    const { receive } = await setUpPhone({ device, rules: [CONTACTS_ONLY_RULE] });
+
+    expect((await receive(STRANGER_NUMBER)).status).toBe("rang");
+  });
+
+  it("lets a contact ring that was added after an earlier call", async () => {
+    const setup = { device: { contacts: [] }, rules: [CONTACTS_ONLY_RULE] };
+    const { phone, receive } = await setUpPhone(setup);
+    await receive(CLIENT_A_NUMBER);
+
+    phone.device.setState({ contacts: [CLIENT_A] });
+
+    expect((await receive(CLIENT_A_NUMBER)).status).toBe("rang");
+  });
+
+  it.each([
+    [1, "rang"],
+    [2, "rejected"],
+    [null, "rang"],
+  ])("limited to SIM 2, a stranger on SIM %s: %s", async (subscriptionId, status) => {
+    const simIs = buildCondition("simIs", { params: { subscriptionId: 2 } });
+    const rules = [buildIncomingRule([simIs, NOT_IN_CONTACTS], "reject")];
+    const { receive } = await setUpPhone({ rules });
+
+    expect((await receive(STRANGER_NUMBER, { subscriptionId })).status).toBe(status);
+  });
+
+  it("lets a repeat call through after 90 s, but not an instant redial", async () => {
+    const rules = [
+      buildIncomingRule([buildCondition("repeatCaller")], "allow"),
+      CONTACTS_ONLY_RULE,
+    ];
+    const { receive } = await setUpPhone({ rules });
+    const startMs = Date.now();
+
+    const statuses = [];
+    for (const offsetMs of [0, 3_000, 90_000]) {
+      vi.setSystemTime(startMs + offsetMs);
+      statuses.push((await receive(STRANGER_NUMBER)).status);
+    }
+
+    expect(statuses).toEqual(["rejected", "rejected", "rang"]);
+  });
+
+  it("lets a number that the user dialed call back", async () => {
+    const allowDialed = buildIncomingRule([buildCondition("recentlyDialed")], "allow");
+    const { dial, receive } = await setUpPhone({ rules: [allowDialed, CONTACTS_ONLY_RULE] });
+
+    await dial("020 555 0142");
+
+    expect((await receive(STRANGER_NUMBER)).status).toBe("rang");
+  });
+});
+
+describe("caller IDs", () => {
+  const rules = [buildIncomingRule([buildCondition("anonymous")], "reject")];
+
+  it.each([null, "", "-1", "-2", "anonymous", "PRIVATE NUMBER", "Unavailable"])(
+    "logs %j as a rejected hidden caller",
+    async (callerId) => {
+      const { receive, listEvents } = await setUpPhone({ rules });
+
+      await receive(callerId);
+
+      expect(await listEvents()).toMatchObject([{ number: null, outcome: "rejected" }]);
+    },
+  );
+
+  it("logs a text caller ID as received, and not as hidden", async () => {
+    const { receive, listEvents } = await setUpPhone({ rules });
+
+    await receive("ExampleBank");
+
+    expect(await listEvents()).toMatchObject([{ number: "ExampleBank", outcome: "allowed" }]);
+  });
+});
+
+describe("priority", () => {
+  it.each([
+    [{ calendarId: "work", title: "Review" }, "rejected", "In a meeting"],
+    [null, "allowed", "Client rings"],
+  ])("with the meeting %j, a contact is %s by %s", async (meeting, outcome, ruleName) => {
+    const { receive, listEvents } = await setUpPhone({
+      device: { calendars: [{ id: "work", name: "Work", accountName: "Work" }], meeting },
+      rules: [
+        buildIncomingRule([buildCondition("calendarBusy")], "reject", { name: "In a meeting" }),
+        buildIncomingRule([buildCondition("contactIs")], "allow", { name: "Client rings" }),
+      ],
+    });
+
+    await receive(CLIENT_A_NUMBER);
+
+    expect(await listEvents()).toMatchObject([{ outcome, ruleName, contactName: "Client A" }]);
+  });
+});
+
+describe("calls that no rule may touch", () => {
+  async function expectCallToRing({ receive, listEvents }, number, note) {
+    expect((await receive(number)).status).toBe("rang");
+    expect((await listEvents())[0]).toMatchObject({ outcome: "allowed", notes: [note] });
+  }
+
+  it("lets an emergency number ring", async () => {
+    await expectCallToRing(await setUpPhone({ rules: [BLOCK_ALL_RULE] }), "112", "emergency");
+  });
+
+  it("lets a hidden callback ring after an emergency call", async () => {
+    const setup = await setUpPhone({ rules: [BLOCK_ALL_RULE] });
+
+    await setup.dial("112");
+
+    await expectCallToRing(setup, null, "emergencyCallback");
+  });
+
+  it("lets calls ring once the trial has ended", async () => {
+    const setup = await setUpPhone({ rules: [BLOCK_ALL_RULE] });
+
+    vi.setSystemTime(Date.now() + 30 * 24 * HOUR_MS);
+
+    await expectCallToRing(setup, STRANGER_NUMBER, "trialExpired");
+  });
+
+  describe("during a pause of one hour", () => {
+    const setUpPausedPhone = () => {
+      const pause = { from: new Date().toJSON(), until: new Date(Date.now() + HOUR_MS).toJSON() };
+      return setUpPhone({ rules: [BLOCK_ALL_RULE], settings: { pause } });
+    };
+
+    it("lets calls ring", async () => {
+      await expectCallToRing(await setUpPausedPhone(), STRANGER_NUMBER, "paused");
+    });
+
+    it.each([HOUR_MS, -HOUR_MS])("resumes when the clock moves by %i ms", async (offsetMs) => {
+      const { receive } = await setUpPausedPhone();
+
+      vi.setSystemTime(Date.now() + offsetMs);
+
+      expect((await receive(STRANGER_NUMBER)).status).toBe("blocked");
+    });
+  });
+});
+
+describe("notifications", () => {
+  it.each([
+    [false, []],
+    [true, [{ title: "Call from +31 20 555 0142 blocked" }]],
+  ])(
+    "with notifyBlockedCalls %s, a blocked call posts %j",
+    async (notifyBlockedCalls, expected) => {
+      const setup = { rules: [BLOCK_ALL_RULE], settings: { notifyBlockedCalls } };
+      const { phone, receive } = await setUpPhone(setup);
+
+      await receive(STRANGER_NUMBER);
+
+      expect(phone.device.getState().notifications).toMatchObject(expected);
+    },
+  );
+
+  it("reports a lost permission on the first call only", async () => {
+    const { phone, receive } = await setUpPhone({ rules: [CONTACTS_ONLY_RULE] });
+    const showNotification = vi.spyOn(phone.services.notifications, "showNotification");
+    setPermission(phone.device, "contacts", "denied");
+
+    await receive(STRANGER_NUMBER);
+    await receive(STRANGER_NUMBER);
+
+    expect(showNotification).toHaveBeenCalledExactlyOnceWith(
+      expect.objectContaining({ body: "Ringrule needs contacts access. Tap to fix it." }),
+    );
+  });
+});
