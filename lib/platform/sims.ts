@@ -1,0 +1,8 @@
+import type { SimService } from "@/lib/services/device";
+import { NativeCallControl } from "@/modules/call-control";
+
+export const sims: SimService = {
+  listSims: () => NativeCallControl.listSims(),
+  getSimRegion: () => NativeCallControl.getSimRegion(),
+  getCapabilities: () => NativeCallControl.getSimCapabilities(),
+};
