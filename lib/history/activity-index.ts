@@ -42,11 +42,13 @@ export async function listActivityWrites(
   );
   const keys = [...new Set(keyedEvents.map(({ key }) => key))];
   const activities = await readValidValues<NumberActivity>(context, keys, isActivity);
+  const storedKeys = new Set(activities.keys());
   for (const { key, event } of keyedEvents) {
     activities.set(key, applyEvent(activities.get(key) ?? EMPTY_NUMBER_ACTIVITY, event));
   }
-  return Array.from(activities, ([key, activity]) => {
-    const hasCalls = activity.incomingTimes.length > 0 || activity.lastDialedAt !== null;
-    return [key, hasCalls ? activity : null];
+  return [...activities].flatMap(([key, activity]): Write[] => {
+    if (activity.incomingTimes.length > 0 || activity.lastDialedAt !== null)
+      return [[key, activity]];
+    return storedKeys.has(key) ? [[key, null]] : [];
   });
 }

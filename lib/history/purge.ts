@@ -25,6 +25,9 @@ const LAST_PURGE_KEY = "last-purge-at";
 /** Leaves room within the 100 MB cap for SQLite's overhead, the rules and the spam list. */
 const MAX_HISTORY_TEXT_LENGTH = 60_000_000;
 
+/** For a gap behind a remaining event, which later purges then skip. */
+const EMPTY_SEGMENT: Segment = { oldestAtMs: Number.MAX_SAFE_INTEGER, textLength: 0 };
+
 function listSegmentIndexes({ firstSequence, nextSequence }: Head): number[] {
   if (firstSequence >= nextSequence) return [];
   return listRange(getSegmentIndex(firstSequence), getSegmentIndex(nextSequence - 1) + 1);
@@ -39,25 +42,33 @@ async function removeEvents(
 ): Promise<void> {
   const writes: Write[] = [];
   const removedEvents: CallEvent[] = [];
+  const gapKeys: string[] = [];
   let { firstSequence } = head;
 
   for (const index of segmentIndexes) {
     const start = Math.max(index * SEGMENT_SIZE, head.firstSequence);
-    const sequences = listRange(start, Math.min((index + 1) * SEGMENT_SIZE, head.nextSequence));
+    const end = Math.min((index + 1) * SEGMENT_SIZE, head.nextSequence);
+    const sequences = listRange(start, end);
     const events = await readEvents(context, sequences);
-    let segment: Segment | undefined;
+    let segment = EMPTY_SEGMENT;
     for (const sequence of sequences) {
-      const event = events.get(getEventKey(sequence));
+      const key = getEventKey(sequence);
+      const event = events.get(key);
       if (event && Date.parse(event.at) >= cutoffMs) {
         segment = addEventToSegment(segment, event);
         continue;
       }
-      if (event) removedEvents.push(event);
       if (sequence === firstSequence) firstSequence += 1;
-      if (event || sequence < firstSequence) writes.push([getEventKey(sequence), null]);
+      if (event) {
+        removedEvents.push(event);
+        writes.push([key, null]);
+      } else gapKeys.push(key);
     }
-    writes.push([getSegmentKey(index), segment ?? null]);
+    writes.push([getSegmentKey(index), firstSequence >= end ? null : segment]);
   }
+
+  // A gap can hold a corrupt event, which has a recovery copy by now.
+  for (const key of (await context.values.readTexts(gapKeys)).keys()) writes.push([key, null]);
 
   const activityWrites = await listActivityWrites(context, removedEvents, removeCallFromActivity);
   const headWrite: Write = [HEAD_KEY, { ...head, firstSequence }];
@@ -92,10 +103,11 @@ export async function purgeHistory(context: StorageContext, retentionDays: numbe
   const segmentsByKey = await readSegments(context, indexes);
   const segments = indexes.map((index) => segmentsByKey.get(getSegmentKey(index)));
 
-  // A segment without a summary is empty or had a corrupt one, and is read to find out which.
-  const expiredIndexes = indexes.filter(
-    (_, offset) => (segments[offset]?.oldestAtMs ?? -Infinity) < cutoffMs,
-  );
+  const expiredIndexes = indexes.filter((_, offset) => {
+    const segment = segments[offset];
+    // A corrupt summary is rebuilt, and a gap is dropped once no event precedes it.
+    return !segment || segment.oldestAtMs < cutoffMs || (offset === 0 && segment.textLength === 0);
+  });
   if (expiredIndexes.length > 0) await removeEvents(context, head, expiredIndexes, cutoffMs);
 
   const remainingIndexes = listSegmentIndexes(await readHead(context));

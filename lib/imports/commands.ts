@@ -1,6 +1,5 @@
 import { assignPriorities, createRule } from "@/lib/rules/rule-list";
-import { throwSaveError } from "@/lib/storage/errors";
-import { getTimestamp, type StoreServices } from "@/lib/storage/store-services";
+import { getTimestamp, saveWithResult, type StoreServices } from "@/lib/storage/store-services";
 import type { Lists } from "@/lib/storage/types";
 import { DOCUMENT_VALIDATORS } from "@/lib/storage/validators";
 import { UserError } from "@/lib/user-error";
@@ -19,16 +18,8 @@ export function createImportCommands({ database, clock, ids }: StoreServices): I
   }
 
   async function saveLists<Result>(update: (lists: Lists) => [Lists, Result]): Promise<Result> {
-    let result!: Result;
     await loadLists();
-    await database
-      .updateLists((lists) => {
-        const [nextLists, updateResult] = update(lists);
-        result = updateResult;
-        return nextLists;
-      })
-      .catch(throwSaveError);
-    return result;
+    return saveWithResult(database.updateLists, update);
   }
 
   return {

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { MAX_RULE_COUNT } from "@/constants/limits";
 import type { CallDirection } from "@/lib/services/call-control";
 import { throwSaveError } from "@/lib/storage/errors";
-import { getTimestamp, type StoreServices } from "@/lib/storage/store-services";
+import { getTimestamp, saveWithResult, type StoreServices } from "@/lib/storage/store-services";
 import { UserError } from "@/lib/user-error";
 
 import { isPlacedFirst } from "./placement";
@@ -48,16 +48,8 @@ export function createRulesStore({ database, clock, ids }: StoreServices, initia
   const saveRules = (update: (rules: Rule[]) => Rule[]) =>
     database.updateRules(update).catch(throwSaveError);
 
-  /** For an update that also yields the rule that its command resolves with. */
-  async function saveRule(update: (rules: Rule[]) => [rules: Rule[], result: Rule]): Promise<Rule> {
-    let result!: Rule;
-    await saveRules((rules) => {
-      const [nextRules, rule] = update(rules);
-      result = rule;
-      return nextRules;
-    });
-    return result;
-  }
+  const saveRule = (update: (rules: Rule[]) => [rules: Rule[], result: Rule]) =>
+    saveWithResult(database.updateRules, update);
 
   async function parseDefinition(definition: RuleDefinition): Promise<RuleDefinition> {
     const { settings } = await database.loadConfiguration();

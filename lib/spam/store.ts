@@ -4,7 +4,7 @@ import { MAX_NOTE_LENGTH, MAX_SPAM_ENTRY_COUNT } from "@/constants/limits";
 import { parsePattern } from "@/lib/phone/pattern";
 import type { RegionCode } from "@/lib/phone/region";
 import { CorruptDataError, throwSaveError } from "@/lib/storage/errors";
-import { getTimestamp, type StoreServices } from "@/lib/storage/store-services";
+import { getTimestamp, saveWithResult, type StoreServices } from "@/lib/storage/store-services";
 import { DOCUMENT_VALIDATORS } from "@/lib/storage/validators";
 import { formatCount } from "@/lib/text";
 import { UserError } from "@/lib/user-error";
@@ -53,16 +53,11 @@ export function createSpamStore({ database, clock, ids }: StoreServices) {
   async function saveEntry(
     update: (entries: SpamEntry[]) => [entries: SpamEntry[], result: SpamEntry],
   ): Promise<SpamEntry> {
-    let result!: SpamEntry;
     await readEntries().catch(throwSaveError);
-    await database
-      .updateLists(({ rules, spamEntries }) => {
-        const [nextEntries, entry] = update(spamEntries);
-        result = entry;
-        return { rules, spamEntries: nextEntries };
-      })
-      .catch(throwSaveError);
-    return result;
+    return saveWithResult(database.updateLists, ({ rules, spamEntries }) => {
+      const [nextEntries, entry] = update(spamEntries);
+      return [{ rules, spamEntries: nextEntries }, entry];
+    });
   }
 
   const store = createStore<SpamState>((set, get) => ({

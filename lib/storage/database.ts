@@ -88,6 +88,7 @@ export function createDatabase(options: DatabaseOptions): Database {
     configuration.repairCopies,
     spam.repairCopy,
     values.sweepTombstones,
+    notices.saveActiveNotices,
   ];
 
   return {

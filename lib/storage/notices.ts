@@ -21,6 +21,8 @@ export function createNotices(values: ValueStore, publish: (event: DatabaseEvent
   return {
     raiseNotice,
     saveNotice: (id: NoticeId) => values.commit([raiseNotice(id)]).catch(ignoreError),
+    /** The failure that raised a notice may also have prevented its write. */
+    saveActiveNotices: () => values.commit(listActiveIds().map(raiseNotice)),
 
     async listNotices(): Promise<NoticeId[]> {
       const texts = await values.readTexts(NOTICE_IDS.map(getNoticeKey));
