@@ -1,5 +1,9 @@
-import { Screen, TabHeader } from "@/components/ui";
+import { useLocalSearchParams } from "expo-router";
+
+import { RulesScreen } from "@/components/rules/rules-screen";
+import { parseDirection } from "@/constants/directions";
 
 export default function RulesRoute() {
-  return <Screen header={<TabHeader title="Rules" />} />;
+  const { direction } = useLocalSearchParams<{ direction?: string }>();
+  return <RulesScreen requestedDirection={parseDirection(direction)} />;
 }

@@ -3,13 +3,13 @@ import { isInternationalNumber } from "@/lib/phone/region";
 import type { Call } from "@/lib/rules/engine/call-context";
 import { listActiveRules } from "@/lib/rules/engine/evaluate-rules";
 import type { FactReaders } from "@/lib/rules/engine/facts";
-import type { Rule } from "@/lib/rules/types";
+import type { Rule, RuleDefinition } from "@/lib/rules/types";
 import { createReading, createUnavailableReading, mapReading } from "@/lib/services/reading";
 import type { CallServices } from "@/lib/services/types";
 
 import { mayHaveLostPrefixSymbols } from "./parse-call";
 
-export function listNamedContactIds(rules: readonly Rule[]): string[] {
+export function listNamedContactIds(rules: readonly RuleDefinition[]): string[] {
   const contactIds = new Set<string>();
   for (const { conditions } of rules) {
     for (const condition of conditions) {

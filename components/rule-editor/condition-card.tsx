@@ -1,0 +1,81 @@
+import { View } from "react-native";
+
+import { Card, Chip, ListRow, Text } from "@/components/ui";
+import { CONDITION_APPEARANCES } from "@/constants/rule-appearance";
+import { formatPattern } from "@/lib/phone/format";
+import { getRegionName } from "@/lib/phone/region-names";
+import { describeCondition, formatDaysOfWeek, formatSimName } from "@/lib/rules/condition-labels";
+import type { ConditionDefinition } from "@/lib/rules/types";
+import type { CallDirection } from "@/lib/services/call-control";
+import { capitalizeText } from "@/lib/text";
+
+/** The line below the title: what the user chose, without the negation. */
+function describeParams(condition: ConditionDefinition, direction: CallDirection): string {
+  const joinNames = (ids: string[]) =>
+    ids.map((id) => condition.displayNames?.[id] ?? "Unknown").join(", ");
+
+  switch (condition.type) {
+    case "contactIs":
+      return joinNames(condition.params.contactIds);
+    case "inGroup":
+      return joinNames(condition.params.groupIds);
+    case "bluetoothConnected":
+      return joinNames(condition.params.deviceAddresses);
+    case "calendarBusy": {
+      const { calendarIds, keyword } = condition.params;
+      return joinNames(calendarIds) + (keyword ? ` · “${keyword}”` : "");
+    }
+    case "wifiConnected":
+      return condition.params.ssids.join(", ");
+    case "regionIs":
+      return condition.params.regionCodes.map(getRegionName).join(", ");
+    case "numberMatches":
+      return formatPattern(condition.params.pattern);
+    case "simIs":
+      return formatSimName(condition.params.subscriptionId, condition.displayNames);
+    case "question":
+      return `“${condition.params.text}” · ${condition.params.defaultAnswer ? "Yes" : "No"} if unanswered`;
+    case "timeWindow": {
+      const { startTime, endTime, daysOfWeek } = condition.params;
+      return `${startTime}–${endTime} · ${capitalizeText(formatDaysOfWeek(daysOfWeek))}`;
+    }
+    case "repeatCaller":
+    case "recentlyDialed":
+      return capitalizeText(describeCondition({ ...condition, negate: false }, direction));
+    default:
+      return CONDITION_APPEARANCES[condition.type].description;
+  }
+}
+
+interface ConditionCardProps {
+  condition: ConditionDefinition;
+  direction: CallDirection;
+  hasError: boolean;
+  onPress: () => void;
+}
+
+export function ConditionCard({ condition, direction, hasError, onPress }: ConditionCardProps) {
+  const { title, icon, tone } = CONDITION_APPEARANCES[condition.type];
+
+  return (
+    <Card className={hasError ? "border-danger-text" : "border-border"}>
+      <ListRow
+        chevron
+        icon={icon}
+        tone={tone}
+        title={
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            {condition.negate && <Chip label="NOT" tone="danger" />}
+            <Text variant="rowTitle">{title}</Text>
+          </View>
+        }
+        subtitle={
+          <Text variant="secondary" numberOfLines={2}>
+            {describeParams(condition, direction)}
+          </Text>
+        }
+        onPress={onPress}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,119 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { BottomSheet, Button, Card, ConfirmDialog, SwitchRow, Text } from "@/components/ui";
+import { CONDITION_APPEARANCES } from "@/constants/rule-appearance";
+import { useSettingsStore } from "@/hooks/use-stores";
+import { createConditionDraft } from "@/lib/rules/draft-defaults";
+import { validateCondition } from "@/lib/rules/draft-validation";
+import type { ConditionDefinition, ConditionType } from "@/lib/rules/types";
+import type { CallDirection } from "@/lib/services/call-control";
+
+import { ConditionTypeGrid } from "./condition-type-grid";
+import { ConditionPicker, hasPicker, hasVirtualizedPicker } from "./pickers/condition-picker";
+
+interface ConditionSheetProps {
+  visible: boolean;
+  direction: CallDirection;
+  /** The condition to edit, or null to add one. Give the sheet a new `key` each time it opens. */
+  initialCondition: ConditionDefinition | null;
+  onSubmit: (condition: ConditionDefinition) => void;
+  onRemove: () => void;
+  onClose: () => void;
+}
+
+/** Offers the condition types, then the chosen type's picker. */
+export function ConditionSheet({
+  visible,
+  direction,
+  initialCondition,
+  onSubmit,
+  onRemove,
+  onClose,
+}: ConditionSheetProps) {
+  const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
+  const [draft, setDraft] = useState(initialCondition);
+  const [isDirty, setIsDirty] = useState(false);
+  const [showsError, setShowsError] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function selectType(type: ConditionType) {
+    if (hasPicker(type)) setDraft(createConditionDraft(type));
+    else onSubmit(createConditionDraft(type));
+  }
+
+  function changeDraft(condition: ConditionDefinition) {
+    setDraft(condition);
+    setIsDirty(true);
+  }
+
+  function submitDraft(condition: ConditionDefinition) {
+    const validation = validateCondition(condition, homeRegion);
+    if (validation.condition) onSubmit(validation.condition);
+    else setShowsError(true);
+  }
+
+  function discardDraft() {
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
+  const appearance = draft && CONDITION_APPEARANCES[draft.type];
+  const error = draft && showsError ? validateCondition(draft, homeRegion).error : null;
+
+  return (
+    <>
+      <BottomSheet
+        visible={visible}
+        title={appearance?.title ?? "Add condition"}
+        fullHeight={draft !== null && hasVirtualizedPicker(draft.type)}
+        onClose={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}
+        footer={
+          draft && (
+            <>
+              {/* "Not any call" could never match. */}
+              {(draft.type !== "anyCall" || draft.negate) && (
+                <Card>
+                  <SwitchRow
+                    title="NOT"
+                    subtitle="Match when this isn’t true"
+                    value={draft.negate}
+                    onValueChange={(negate) => changeDraft({ ...draft, negate })}
+                  />
+                </Card>
+              )}
+              <View className="flex-row gap-2">
+                {initialCondition && (
+                  <Button variant="danger" label="Remove" className="flex-1" onPress={onRemove} />
+                )}
+                <Button haptic label="Done" className="flex-1" onPress={() => submitDraft(draft)} />
+              </View>
+            </>
+          )
+        }
+      >
+        {!draft && <ConditionTypeGrid direction={direction} onSelect={selectType} />}
+        {draft && !hasVirtualizedPicker(draft.type) && (
+          <Text color="muted" className="px-1">
+            {appearance?.description}
+          </Text>
+        )}
+        {draft && (
+          <ConditionPicker
+            type={draft.type}
+            pickerProps={{ condition: draft, direction, error, onChange: changeDraft }}
+          />
+        )}
+      </BottomSheet>
+      <ConfirmDialog
+        destructive
+        visible={isConfirmingDiscard}
+        title="Discard changes to this condition?"
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={discardDraft}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}

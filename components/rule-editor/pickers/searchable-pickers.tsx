@@ -1,0 +1,93 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { ContactList } from "@/components/pickers/contact-list";
+import { CountryList } from "@/components/pickers/country-list";
+import { FieldError, LoadingState } from "@/components/ui";
+import { useContacts, useResolvedContactIds } from "@/hooks/use-device-queries";
+import { getValueOrDefault } from "@/lib/services/reading";
+
+import { UnlistedChoiceRow } from "./choice-list";
+import {
+  type Choice,
+  listUnlistedChoices,
+  type Selection,
+  toggleChoice,
+  toggleItem,
+} from "./selection";
+import type { PickerProps } from "./types";
+
+/** Replaces the ids of merged contacts with their current ids, which the contact list uses. */
+function resolveSelection(
+  { params, displayNames = {} }: PickerProps<"contactIs">["condition"],
+  currentIds: Record<string, string>,
+): Selection {
+  const resolveId = (id: string) => currentIds[id] ?? id;
+  return {
+    ids: [...new Set(params.contactIds.map(resolveId))],
+    displayNames: Object.fromEntries(
+      Object.entries(displayNames).map(([id, name]) => [resolveId(id), name]),
+    ),
+  };
+}
+
+function ListError({ message }: { message: string | undefined }) {
+  return (
+    <View className="px-4">
+      <FieldError message={message} />
+    </View>
+  );
+}
+
+export function ContactPicker({ condition, error, onChange }: PickerProps<"contactIs">) {
+  const [storedIds] = useState(condition.params.contactIds);
+  const resolvedIdsQuery = useResolvedContactIds(storedIds);
+  const contacts = getValueOrDefault(useContacts().data, []);
+  if (resolvedIdsQuery.isPending) return <LoadingState />;
+
+  const currentIds = getValueOrDefault(resolvedIdsQuery.data, {});
+  const selection = resolveSelection(condition, currentIds);
+
+  function toggleContact(contact: Choice) {
+    const { ids, displayNames } = toggleChoice(selection, contact);
+    onChange({ ...condition, params: { contactIds: ids }, displayNames });
+  }
+
+  const unlistedRows = listUnlistedChoices(selection, contacts).map((choice) => (
+    <UnlistedChoiceRow
+      key={choice.id}
+      name={choice.name}
+      reason={Object.values(currentIds).includes(choice.id) ? "Has no phone number" : "Deleted"}
+      onRemove={() => toggleContact(choice)}
+    />
+  ));
+
+  return (
+    <>
+      <ContactList
+        role="checkbox"
+        selectedIds={selection.ids}
+        header={<>{unlistedRows}</>}
+        onSelect={toggleContact}
+      />
+      <ListError message={error?.message} />
+    </>
+  );
+}
+
+export function RegionPicker({ condition, error, onChange }: PickerProps<"regionIs">) {
+  const { regionCodes } = condition.params;
+
+  return (
+    <>
+      <CountryList
+        role="checkbox"
+        selectedRegions={regionCodes}
+        onSelect={(region) =>
+          onChange({ ...condition, params: { regionCodes: toggleItem(regionCodes, region) } })
+        }
+      />
+      <ListError message={error?.message} />
+    </>
+  );
+}

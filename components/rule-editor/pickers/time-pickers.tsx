@@ -1,0 +1,113 @@
+import { View } from "react-native";
+
+import { FieldError, FilterPill, GroupedCard, ListRow, SectionLabel } from "@/components/ui";
+import { WEEKDAY_NAMES } from "@/lib/rules/condition-labels";
+import { useServices } from "@/lib/services/context";
+import { formatCount } from "@/lib/text";
+
+import { toggleItem } from "./selection";
+import type { PickerProps } from "./types";
+
+const WINDOW_MINUTE_OPTIONS = [2, 5, 10, 15, 30, 60];
+const WINDOW_DAY_OPTIONS = [1, 3, 7, 14, 30];
+
+export function TimeWindowPicker({ condition, error, onChange }: PickerProps<"timeWindow">) {
+  const { timePicker } = useServices();
+  const { params } = condition;
+
+  async function pickTime(paramName: "startTime" | "endTime") {
+    const time = await timePicker.pickTime(params[paramName]);
+    if (time !== null) onChange({ ...condition, params: { ...params, [paramName]: time } });
+  }
+
+  function toggleDay(isoDay: number) {
+    const daysOfWeek = toggleItem(params.daysOfWeek, isoDay).sort();
+    onChange({ ...condition, params: { ...params, daysOfWeek } });
+  }
+
+  return (
+    <>
+      <GroupedCard>
+        <ListRow
+          chevron
+          title="From"
+          value={params.startTime}
+          onPress={() => pickTime("startTime")}
+        />
+        <ListRow
+          chevron
+          title="Until"
+          subtitle={params.endTime <= params.startTime ? "The next day" : undefined}
+          value={params.endTime}
+          onPress={() => pickTime("endTime")}
+        />
+      </GroupedCard>
+      <SectionLabel>Starting on</SectionLabel>
+      <View className="flex-row flex-wrap gap-x-1.5">
+        {WEEKDAY_NAMES.map((name, index) => (
+          <FilterPill
+            key={name}
+            label={name}
+            selected={params.daysOfWeek.includes(index + 1)}
+            onPress={() => toggleDay(index + 1)}
+          />
+        ))}
+      </View>
+      <FieldError message={error?.message} />
+    </>
+  );
+}
+
+interface DurationOptionsProps {
+  label: string;
+  options: number[];
+  unit: string;
+  value: number;
+  onChange: (value: number) => void;
+}
+
+function DurationOptions({ label, options, unit, value, onChange }: DurationOptionsProps) {
+  // A rule from a pack or a file can hold a duration that is not one of the options.
+  const durations = [...new Set([...options, value])].sort((first, second) => first - second);
+
+  return (
+    <>
+      <SectionLabel>{label}</SectionLabel>
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-1.5">
+        {durations.map((duration) => (
+          <FilterPill
+            key={duration}
+            role="radio"
+            label={formatCount(duration, unit)}
+            selected={duration === value}
+            onPress={() => onChange(duration)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function RepeatCallerPicker({ condition, onChange }: PickerProps<"repeatCaller">) {
+  return (
+    <DurationOptions
+      label="Calls again within"
+      options={WINDOW_MINUTE_OPTIONS}
+      unit="minute"
+      value={condition.params.windowMinutes}
+      onChange={(windowMinutes) => onChange({ ...condition, params: { windowMinutes } })}
+    />
+  );
+}
+
+export function RecentlyDialedPicker({ condition, onChange }: PickerProps<"recentlyDialed">) {
+  return (
+    <DurationOptions
+      label="You called it within"
+      options={WINDOW_DAY_OPTIONS}
+      unit="day"
+      value={condition.params.windowDays}
+      onChange={(windowDays) => onChange({ ...condition, params: { windowDays } })}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useState } from "react";
+
+import { Banner, GroupedCard, IconButton, SelectableRow, TextField } from "@/components/ui";
+import { useConnectedSsid } from "@/hooks/use-device-queries";
+import { useRequestPermission } from "@/hooks/use-request-permission";
+import { useRulesStore } from "@/hooks/use-stores";
+import { useServices } from "@/lib/services/context";
+import { getValueOrDefault, type UnavailableCause } from "@/lib/services/reading";
+
+import { toggleItem } from "./selection";
+import type { PickerProps } from "./types";
+
+function LocationBanner({ cause }: { cause: UnavailableCause }) {
+  const { links } = useServices();
+  const requestPermission = useRequestPermission();
+
+  if (cause === "permissionDenied") {
+    return (
+      <Banner
+        tone="warning"
+        icon="location-off"
+        message="Android shares the Wi-Fi name only with location access."
+        actionLabel="Allow"
+        onAction={() => requestPermission("location")}
+      />
+    );
+  }
+  if (cause !== "locationOff") return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="location-off"
+      message="Android hides the Wi-Fi name while location is off."
+      actionLabel="Turn on"
+      onAction={() => links.openLocationSettings()}
+    />
+  );
+}
+
+/** Android lists no saved networks, so this offers the current one, those in rules, and a field. */
+export function WifiPicker({ condition, error, onChange }: PickerProps<"wifiConnected">) {
+  const ssidReading = useConnectedSsid().data;
+  const rules = useRulesStore((state) => state.rules);
+  const [tickedSsids, setTickedSsids] = useState(condition.params.ssids);
+  const [typedText, setTypedText] = useState("");
+
+  const connectedSsid = getValueOrDefault(ssidReading, null);
+  const ssidsInRules = rules
+    .flatMap(({ conditions }) => conditions)
+    .flatMap((other) => (other.type === "wifiConnected" ? other.params.ssids : []));
+  const listedSsids = [
+    ...new Set([...(connectedSsid ? [connectedSsid] : []), ...ssidsInRules, ...tickedSsids]),
+  ];
+
+  // A name that is still in the field counts as chosen, so that "Done" does not lose it.
+  function updateSelection(ssids: string[], text: string) {
+    setTickedSsids(ssids);
+    setTypedText(text);
+    const allSsids = [...new Set([...ssids, text.trim()])].filter(Boolean);
+    onChange({ ...condition, params: { ssids: allSsids } });
+  }
+  const addTypedSsid = () => updateSelection(condition.params.ssids, "");
+
+  return (
+    <>
+      {ssidReading?.isAvailable === false && <LocationBanner cause={ssidReading.cause} />}
+      {listedSsids.length > 0 && (
+        <GroupedCard>
+          {listedSsids.map((ssid) => (
+            <SelectableRow
+              key={ssid}
+              role="checkbox"
+              title={ssid}
+              subtitle={ssid === connectedSsid ? "Connected now" : undefined}
+              selected={tickedSsids.includes(ssid)}
+              onPress={() => updateSelection(toggleItem(tickedSsids, ssid), typedText)}
+            />
+          ))}
+        </GroupedCard>
+      )}
+      <TextField
+        label="Network name"
+        hint="Type it exactly as in your Wi-Fi settings, capitals included."
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={typedText}
+        error={error?.message}
+        trailing={
+          typedText.trim() !== "" && (
+            <IconButton icon="add" label="Add network" onPress={addTypedSsid} />
+          )
+        }
+        onChangeText={(text) => updateSelection(tickedSsids, text)}
+        onSubmitEditing={addTypedSsid}
+      />
+    </>
+  );
+}

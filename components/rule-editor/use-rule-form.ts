@@ -1,0 +1,44 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useState } from "react";
+import { type Resolver, useForm, useWatch } from "react-hook-form";
+
+import { useSettingsStore } from "@/hooks/use-stores";
+import { suggestRuleName } from "@/lib/rules/name-suggestion";
+import { createRuleSchema } from "@/lib/rules/schema";
+import type { RuleDefinition } from "@/lib/rules/types";
+import type { CallDirection } from "@/lib/services/call-control";
+
+export function useRuleForm(initialValues: RuleDefinition) {
+  const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
+  const { control, formState, handleSubmit, setValue, trigger } = useForm<RuleDefinition>({
+    defaultValues: initialValues,
+    // The schema also accepts input that omits defaulted fields, which the form never does.
+    resolver: zodResolver(createRuleSchema(homeRegion)) as Resolver<RuleDefinition>,
+    mode: "onChange",
+  });
+  const values = useWatch({ control }) as RuleDefinition;
+
+  const [isNameTyped, setIsNameTyped] = useState(initialValues.name !== "");
+  const suggestedName = isNameTyped ? null : suggestRuleName(values);
+  useEffect(() => {
+    if (suggestedName === null) return;
+    setValue("name", suggestedName, { shouldValidate: suggestedName !== "" });
+  }, [suggestedName, setValue]);
+
+  /** Conditions and actions that the new direction lacks stay, with an error, for the user to remove. */
+  function changeDirection(direction: CallDirection) {
+    setValue("direction", direction, { shouldDirty: true });
+    if (values.conditions.length > 0) void trigger("conditions");
+    if (values.actions.length > 0) void trigger("actions");
+  }
+
+  return {
+    control,
+    values,
+    isDirty: formState.isDirty,
+    isRefused: formState.isSubmitted && Object.keys(formState.errors).length > 0,
+    handleSubmit,
+    changeDirection,
+    stopSuggestingName: () => setIsNameTyped(true),
+  };
+}

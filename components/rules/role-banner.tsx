@@ -1,0 +1,45 @@
+import { useRouter } from "expo-router";
+import { View } from "react-native";
+
+import { Banner, Button } from "@/components/ui";
+import { PERMISSION_LABELS } from "@/constants/permission-labels";
+import { usePermissionStatuses } from "@/hooks/use-device-queries";
+import { useRequestPermission } from "@/hooks/use-request-permission";
+import { ROLE_BY_DIRECTION } from "@/lib/rules/required-permissions";
+import type { CallDirection } from "@/lib/services/call-control";
+
+/** Stays for as long as the role that the direction's rules need is missing. */
+export function RoleBanner({ direction }: { direction: CallDirection }) {
+  const router = useRouter();
+  const requestPermission = useRequestPermission();
+  const statuses = usePermissionStatuses().data;
+  const role = ROLE_BY_DIRECTION[direction];
+  if (!statuses || statuses[role] === "granted") return null;
+
+  return (
+    <View className="rounded-xl bg-danger-tint">
+      <Banner
+        tone="danger"
+        icon="error"
+        className="-mb-2.5 bg-transparent"
+        message={`${PERMISSION_LABELS[role].title} is off, so ${direction} rules do nothing`}
+      />
+      <View className="flex-row flex-wrap justify-end">
+        <Button
+          pill
+          variant="text"
+          color="danger"
+          label="Read the guide"
+          onPress={() => router.navigate("/guide/roles")}
+        />
+        <Button
+          pill
+          variant="text"
+          color="danger"
+          label="Fix"
+          onPress={() => requestPermission(role)}
+        />
+      </View>
+    </View>
+  );
+}

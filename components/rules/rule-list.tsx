@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from "react-native-draggable-flatlist";
+
+import { FLOATING_BUTTON_CLEARANCE } from "@/constants/theme";
+import { useDeviceStatus } from "@/hooks/use-device-status";
+import type { Rule } from "@/lib/rules/types";
+import { listRuleWarnings } from "@/lib/rules/warnings";
+import type { CallDirection } from "@/lib/services/call-control";
+import { useServices } from "@/lib/services/context";
+
+import { RuleCard } from "./rule-card";
+import { useRuleCommands } from "./use-rule-commands";
+
+/** Leaves shorter vertical moves to the scroll view, and horizontal ones to the swipe. */
+const DRAG_START_DISTANCE = 10;
+
+interface RuleListProps {
+  direction: CallDirection;
+  /** The direction's rules, in priority order. */
+  rules: Rule[];
+  header: ReactElement;
+}
+
+export function RuleList({ direction, rules, header }: RuleListProps) {
+  const { haptics } = useServices();
+  const { reorderRules } = useRuleCommands();
+  const deviceStatus = useDeviceStatus(rules);
+  const [isDragging, setIsDragging] = useState(false);
+
+  function startDrag() {
+    haptics.playSelection();
+    setIsDragging(true);
+  }
+
+  function endDrag({ data, from, to }: DragEndParams<Rule>) {
+    setIsDragging(false);
+    if (from !== to) reorderRules(direction, data);
+  }
+
+  // Warnings are computed here, so that only the rendered cards pay for the shadowing check.
+  function renderCard({ item: rule, drag, isActive }: RenderItemParams<Rule>) {
+    const [warning] = listRuleWarnings(rule, rules, deviceStatus);
+    return (
+      <RuleCard
+        rule={rule}
+        warningMessage={warning?.message}
+        warningRemedy={warning?.remedy}
+        isLast={rule === rules.at(-1)}
+        isDragged={isActive}
+        onDragStart={drag}
+      />
+    );
+  }
+
+  // The list forwards this untyped prop to its scroll gesture, which would otherwise take the drag.
+  const scrollGestureProps = { enabled: !isDragging };
+
+  return (
+    <DraggableFlatList
+      {...scrollGestureProps}
+      data={rules}
+      keyExtractor={({ id }) => id}
+      renderItem={renderCard}
+      ListHeaderComponent={header}
+      initialNumToRender={9}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      activationDistance={DRAG_START_DISTANCE}
+      containerStyle={styles.fill}
+      style={styles.fill}
+      contentContainerStyle={styles.content}
+      onDragBegin={startDrag}
+      onDragEnd={endDrag}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

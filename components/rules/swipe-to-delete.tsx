@@ -1,0 +1,59 @@
+import { type ReactNode, useRef } from "react";
+import { View } from "react-native";
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { Icon } from "@/components/ui";
+import { mergeClassNames } from "@/lib/class-names";
+
+const DELETE_DISTANCE = 120;
+/** Above the list's own activation distance, so that a slanted scroll or drag is not a swipe. */
+const SWIPE_START_DISTANCE = 20;
+
+interface SwipeToDeleteProps {
+  enabled: boolean;
+  /** Resolves with false when the row stays, which slides it back. */
+  onDelete: () => Promise<boolean>;
+  children: ReactNode;
+}
+
+function DeleteBackground({ className }: { className: string }) {
+  return (
+    <View
+      className={mergeClassNames(
+        "flex-1 justify-center rounded-card bg-danger-tint px-6",
+        className,
+      )}
+    >
+      <Icon name="delete" size={24} color="danger" />
+    </View>
+  );
+}
+
+const renderLeftBackground = () => <DeleteBackground className="items-start" />;
+const renderRightBackground = () => <DeleteBackground className="items-end" />;
+
+export function SwipeToDelete({ enabled, onDelete, children }: SwipeToDeleteProps) {
+  const swipeable = useRef<SwipeableMethods>(null);
+
+  async function deleteRow() {
+    if (!(await onDelete())) swipeable.current?.close();
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeable}
+      enabled={enabled}
+      leftThreshold={DELETE_DISTANCE}
+      rightThreshold={DELETE_DISTANCE}
+      dragOffsetFromLeftEdge={SWIPE_START_DISTANCE}
+      dragOffsetFromRightEdge={SWIPE_START_DISTANCE}
+      renderLeftActions={renderLeftBackground}
+      renderRightActions={renderRightBackground}
+      onSwipeableOpen={() => void deleteRow()}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}

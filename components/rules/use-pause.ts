@@ -1,0 +1,25 @@
+import { useSnackbar } from "@/components/ui";
+import { useSettingsStore } from "@/hooks/use-stores";
+import { useServices } from "@/lib/services/context";
+import type { PauseOption } from "@/lib/settings/pause-options";
+import type { Settings } from "@/lib/settings/types";
+import { getUserMessage } from "@/lib/user-error";
+
+/** Pauses and resumes the incoming rules. A failed write is shown in a snackbar. */
+export function usePause() {
+  const { clock } = useServices();
+  const { showSnackbar } = useSnackbar();
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+
+  const savePause = (pause: Settings["pause"]) =>
+    updateSettings({ pause }).catch((error) => showSnackbar({ message: getUserMessage(error) }));
+
+  return {
+    pauseRules(option: PauseOption) {
+      const epochMs = clock.getEpochMs();
+      const from = new Date(epochMs).toISOString();
+      return savePause({ from, until: option.getEnd(epochMs).toISOString() });
+    },
+    resumeRules: () => savePause(null),
+  };
+}
