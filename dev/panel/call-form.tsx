@@ -9,6 +9,7 @@ import { trackCall, useCallStore } from "./call-store";
 import { useDeviceState, usePhone } from "./simulator-context";
 
 const CONTACT_SHORTCUT_COUNT = 4;
+const EXPANDED_CONTACT_SHORTCUT_COUNT = 12;
 
 const DIRECTION_OPTIONS = [
   { value: "incoming", label: "Someone calls you" },
@@ -28,6 +29,7 @@ export function CallForm() {
   const device = useDeviceState();
   const form = useCallStore();
   const [error, setError] = useState<string | null>(null);
+  const [shortcutCount, setShortcutCount] = useState(CONTACT_SHORTCUT_COUNT);
 
   const isIncoming = form.direction === "incoming";
   const isHidden = isIncoming && form.isHidden;
@@ -38,7 +40,7 @@ export function CallForm() {
   const subscriptionId = simOptions.find(({ value }) => value === form.subscriptionId)?.value;
   const shortcuts = [
     ...device.contacts
-      .slice(0, CONTACT_SHORTCUT_COUNT)
+      .slice(0, shortcutCount)
       .map(({ name, numbers }) => ({ name, number: numbers[0] ?? "" })),
     ...NUMBER_SHORTCUTS,
   ];
@@ -89,6 +91,14 @@ export function CallForm() {
             onPress={() => changeNumber(number)}
           />
         ))}
+        {shortcutCount === CONTACT_SHORTCUT_COUNT && device.contacts.length > shortcutCount && (
+          <FilterPill
+            role="button"
+            label="More contacts"
+            selected={false}
+            onPress={() => setShortcutCount(EXPANDED_CONTACT_SHORTCUT_COUNT)}
+          />
+        )}
         {isIncoming && (
           <>
             <FilterPill

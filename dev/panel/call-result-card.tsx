@@ -1,4 +1,5 @@
 import { Banner, Button, Card, type IconName, ListRow, type Tone } from "@/components/ui";
+import { formatDialString } from "@/lib/phone/format";
 
 import type { DeviceState } from "../fakes/device-state";
 import type { CallResult } from "../fakes/telecom/types";
@@ -33,7 +34,8 @@ export function CallResultCard() {
   const lastCall = useCallStore((state) => state.lastCall);
   if (!lastCall) return null;
 
-  const { direction, number, result } = lastCall;
+  const { direction, result } = lastCall;
+  const number = lastCall.number && formatDialString(lastCall.number);
   if (!result) {
     return (
       <Card>

@@ -12,9 +12,9 @@ import { usePhone, useUpdateDevice } from "./simulator-context";
 const DAY_MS = minutesToMilliseconds(24 * 60);
 
 const CLOCK_STEPS = [
-  { label: "+1 hour", durationMs: minutesToMilliseconds(60) },
-  { label: "+1 day", durationMs: DAY_MS },
-  { label: "+30 days", durationMs: 30 * DAY_MS },
+  { label: "+1 h", durationMs: minutesToMilliseconds(60) },
+  { label: "+1 d", durationMs: DAY_MS },
+  { label: "+30 d", durationMs: 30 * DAY_MS },
 ];
 
 export function ClockSection() {
@@ -36,7 +36,8 @@ export function ClockSection() {
       <View className="pb-1">
         <ListRow
           icon="schedule"
-          title={format(epochMs, "EEE d MMM yyyy, HH:mm")}
+          title={format(epochMs, "HH:mm")}
+          subtitle={format(epochMs, "EEE d MMM yyyy")}
           trailing={<Button pill variant="text" label="Set time" onPress={pickTime} />}
         />
         <View className="flex-row flex-wrap gap-x-1.5 px-3.5">

@@ -22,7 +22,11 @@ function UnplacedCallCard({ call }: { call: UnplacedCall }) {
     trackCall("outgoing", call.number, phone.placeUnplacedCall(reason));
 
   return (
-    <HeadsUpCard icon="phone-disabled" title="Call not placed" body={call.number}>
+    <HeadsUpCard
+      icon="phone-disabled"
+      title="Call not placed"
+      body={`Your call to ${call.number} was stopped before your rules could finish.`}
+    >
       <Button pill variant="tonal" label="Call hidden" onPress={() => placeCall("placedHidden")} />
       <Button
         pill

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { Button, ListRow, SegmentedControl } from "@/components/ui";
+import { Button, SwitchRow } from "@/components/ui";
 import { PERMISSION_LABELS } from "@/constants/permission-labels";
 import { PERMISSION_NAMES } from "@/lib/services/permissions";
 
@@ -8,10 +8,10 @@ import { buildPermissions } from "../fakes/device-state";
 import { DeviceChoice, Section } from "./device-controls";
 import { useDeviceState, useUpdateDevice } from "./simulator-context";
 
-const STATUS_OPTIONS = [
-  { value: "granted", label: "On" },
-  { value: "denied", label: "Off" },
-  { value: "blocked", label: "Blocked" },
+const BULK_CHANGES = [
+  { status: "granted", label: "All on" },
+  { status: "denied", label: "All off" },
+  { status: "blocked", label: "Block all" },
 ] as const;
 
 const ANSWER_OPTIONS = [
@@ -28,37 +28,29 @@ export function PermissionsTab() {
     <>
       <Section title="Roles and permissions">
         {PERMISSION_NAMES.map((name) => (
-          <ListRow
+          <SwitchRow
             key={name}
             title={PERMISSION_LABELS[name].title}
-            className="py-1"
-            trailing={
-              <SegmentedControl
-                compact
-                label={PERMISSION_LABELS[name].title}
-                options={STATUS_OPTIONS}
-                value={permissions[name]}
-                onChange={(status) =>
-                  updateDevice({ permissions: { ...permissions, [name]: status } })
-                }
-              />
+            subtitle={permissions[name] === "blocked" ? "Android no longer asks" : undefined}
+            value={permissions[name] === "granted"}
+            onValueChange={(isOn) =>
+              updateDevice({ permissions: { ...permissions, [name]: isOn ? "granted" : "denied" } })
             }
           />
         ))}
       </Section>
-      <View className="flex-row gap-2">
-        <Button
-          variant="tonal"
-          label="All on"
-          className="flex-1"
-          onPress={() => updateDevice({ permissions: buildPermissions() })}
-        />
-        <Button
-          variant="tonal"
-          label="All off"
-          className="flex-1"
-          onPress={() => updateDevice({ permissions: buildPermissions(PERMISSION_NAMES) })}
-        />
+      <View className="flex-row flex-wrap gap-x-2">
+        {BULK_CHANGES.map(({ status, label }) => (
+          <Button
+            key={status}
+            pill
+            variant="tonal"
+            label={label}
+            onPress={() =>
+              updateDevice({ permissions: buildPermissions(PERMISSION_NAMES, status) })
+            }
+          />
+        ))}
       </View>
       <Section title="Android's dialog">
         <DeviceChoice

@@ -16,10 +16,10 @@ export function SampleDataCard() {
       <ListRow
         icon="auto-awesome"
         title="See Ringrule in use"
-        subtitle="Starts over with rules, a spam list and a week of calls."
+        subtitle="Start over with rules and a week of calls."
         className="px-0"
       />
-      <Button variant="tonal" label="Load sample data" onPress={() => reloadWithPreset("sample")} />
+      <Button label="Load sample data" onPress={() => reloadWithPreset("sample")} />
     </Card>
   );
 }

@@ -98,7 +98,10 @@ function getBypassReason(state: DeviceState, number: string | null): BypassReaso
   return hasActiveRule(state, "incoming") ? null : "noActiveRules";
 }
 
-/** Android's call screening, with the native service behind it. */
+/**
+ * Android's call screening, with the native service behind it. That service joins a second delivery
+ * of a call to the first, so each call starts one task.
+ */
 export function createIncomingCalls(device: Device, runTask: RunTask) {
   const ringingCalls = new Set<ReturnType<typeof createIncomingSession>>();
 
