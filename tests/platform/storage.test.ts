@@ -69,3 +69,10 @@ describe("privateFiles", () => {
     await expect(privateFiles.readFile("rules.json")).rejects.toThrow("I/O error");
   });
 });
+
+it("rejects a failed write with the error itself, not AsyncStorage's array", async () => {
+  const error = new Error("database or disk is full (code 13 SQLITE_FULL)");
+  jest.spyOn(AsyncStorage, "multiSet").mockRejectedValueOnce([error]);
+
+  await expect(keyValueStorage.multiSet([["key", "value"]])).rejects.toBe(error);
+});

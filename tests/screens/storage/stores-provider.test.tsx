@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { useEffect } from "react";
 import { Text } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -39,7 +39,7 @@ it("shows the app after a failed read is tried again", async () => {
   jest.spyOn(device.storage, "multiGet").mockRejectedValueOnce(new Error("disk I/O error"));
   renderProvider(device);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Try again" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Try again" }));
 
   expect(await screen.findByText("NL, spam list ready")).toBeOnTheScreen();
 });
@@ -50,8 +50,8 @@ it.each(["rules", "spam-list"])("continues without a corrupt %s value on request
   device.files = createMemoryFiles();
   renderProvider(device);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Continue without it" }));
-  await userEvent.press(await screen.findByRole("button", { name: "Continue" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Continue without it" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Continue" }));
 
   expect(await screen.findByText("NL, spam list ready")).toBeOnTheScreen();
 });
