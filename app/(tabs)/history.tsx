@@ -1,5 +1,1 @@
-import { Screen, TabHeader } from "@/components/ui";
-
-export default function HistoryRoute() {
-  return <Screen header={<TabHeader title="History" />} />;
-}
+export { HistoryScreen as default } from "@/components/history/history-screen";

@@ -1,5 +1,1 @@
-import { Screen, TabHeader } from "@/components/ui";
-
-export default function SpamRoute() {
-  return <Screen header={<TabHeader title="Spam list" />} />;
-}
+export { SpamScreen as default } from "@/components/spam/spam-screen";

@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { yieldToEventLoop } from "@/lib/event-loop";
 import { throwSaveError } from "@/lib/storage/errors";
 import type { StoreServices } from "@/lib/storage/store-services";
 import { isValidEvent } from "@/lib/storage/validators";
@@ -19,8 +20,6 @@ function sortEvents(events: CallEvent[]): CallEvent[] {
   const isSorted = events.every((event, index) => (events[index - 1] ?? event).at >= event.at);
   return isSorted ? events : events.sort(compareNewestFirst);
 }
-
-const yieldToRenderer = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 export function createHistoryStore({ database }: StoreServices) {
   /** Null until loading starts. Clearing the history replaces it, which cancels a load. */
@@ -50,7 +49,7 @@ export function createHistoryStore({ database }: StoreServices) {
         store.setState({ status: "ready", isComplete, events: allEvents });
       }
       if (nextCursor !== null) {
-        void yieldToRenderer().then(() => (current === loaded ? loadPage(nextCursor) : undefined));
+        void yieldToEventLoop().then(() => (current === loaded ? loadPage(nextCursor) : undefined));
       }
     } catch {
       if (current !== loaded) return;

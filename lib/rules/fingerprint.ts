@@ -1,4 +1,4 @@
-import type { ActionDefinition, ConditionDefinition, RuleDefinition } from "./types";
+import type { ActionDefinition, ConditionDefinition, Rule, RuleDefinition } from "./types";
 
 function serializeParams(params: object): string[] {
   return Object.entries(params)
@@ -25,4 +25,11 @@ export function getRuleFingerprint(rule: RuleDefinition): string {
     serializeSteps(conditions),
     serializeSteps(actions),
   ]);
+}
+
+/** The stored duplicate of `definition`, an enabled one if there are several. */
+export function findDuplicateRule(rules: readonly Rule[], definition: RuleDefinition) {
+  const fingerprint = getRuleFingerprint(definition);
+  const duplicates = rules.filter((rule) => getRuleFingerprint(rule) === fingerprint);
+  return duplicates.find(({ enabled }) => enabled) ?? duplicates.at(0);
 }

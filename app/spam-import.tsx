@@ -1,0 +1,1 @@
+export { SpamImportScreen as default } from "@/components/spam/spam-import-screen";

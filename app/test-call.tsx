@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { CallEventGate } from "@/components/history/call-event-gate";
+import { TestCallScreen } from "@/components/test-call/test-call-screen";
+
+export default function TestCallRoute() {
+  const { direction, eventId } = useLocalSearchParams<{ direction?: string; eventId?: string }>();
+  if (!eventId) {
+    return <TestCallScreen direction={direction === "outgoing" ? "outgoing" : "incoming"} />;
+  }
+  return (
+    <CallEventGate eventId={eventId} title="Test a call">
+      {(event) => <TestCallScreen direction={event.direction} event={event} />}
+    </CallEventGate>
+  );
+}

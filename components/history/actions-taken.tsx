@@ -1,0 +1,29 @@
+import { GroupedCard, ListRow, Text } from "@/components/ui";
+import { getOutcomeAppearance } from "@/constants/outcomes";
+import { describeEffect } from "@/lib/history/effect-labels";
+import type { CallEvent } from "@/lib/history/types";
+import { formatDialString } from "@/lib/phone/format";
+
+export function ActionsTaken({ event }: { event: CallEvent }) {
+  const { label, icon, tone } = getOutcomeAppearance(event);
+  return (
+    <>
+      <GroupedCard>
+        <ListRow icon={icon} tone={tone} title={label} subtitle={describeEffect(event, "past")} />
+        {event.dialedNumber !== null && (
+          <ListRow
+            icon="dialpad"
+            tone="neutral"
+            title={formatDialString(event.dialedNumber)}
+            subtitle="What was dialed"
+          />
+        )}
+      </GroupedCard>
+      {event.decisionTimeMs !== null && (
+        <Text variant="secondary" className="px-1">
+          Decided in {Math.round(event.decisionTimeMs).toLocaleString("en-US")} ms
+        </Text>
+      )}
+    </>
+  );
+}

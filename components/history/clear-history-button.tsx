@@ -1,0 +1,36 @@
+import { useState } from "react";
+
+import { ConfirmDialog, IconButton, useSnackbar } from "@/components/ui";
+import { useHistoryStore } from "@/hooks/use-stores";
+import { getUserMessage } from "@/lib/user-error";
+
+export function ClearHistoryButton() {
+  const clearHistory = useHistoryStore((state) => state.clearHistory);
+  const { showSnackbar } = useSnackbar();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function handleConfirm() {
+    setIsConfirming(false);
+    try {
+      await clearHistory();
+      showSnackbar({ message: "History cleared" });
+    } catch (error) {
+      showSnackbar({ message: getUserMessage(error) });
+    }
+  }
+
+  return (
+    <>
+      <IconButton icon="delete-sweep" label="Clear history" onPress={() => setIsConfirming(true)} />
+      <ConfirmDialog
+        destructive
+        visible={isConfirming}
+        title="Clear all calls?"
+        message="This can’t be undone. Rules that look at earlier calls start over. Your phone’s own call log stays as it is."
+        confirmLabel="Clear"
+        onConfirm={handleConfirm}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { useRouter } from "expo-router";
+import { memo, useCallback, useMemo, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { EmptyState, LoadingState, SectionLabel } from "@/components/ui";
+import { LONG_LIST_PROPS } from "@/constants/lists";
+import { type DayHeader, insertDayHeaders } from "@/lib/history/days";
+import { filterEvents, type HistoryFilter } from "@/lib/history/filters";
+import type { CallEvent } from "@/lib/history/types";
+import { formatDay } from "@/lib/time-text";
+
+import { HistoryFilters } from "./history-filters";
+import { HistoryRow } from "./history-row";
+import { SevenDayCard } from "./seven-day-card";
+
+interface HistoryListProps {
+  /** During a search, only the matches. */
+  events: CallEvent[];
+  isComplete: boolean;
+  isSearching: boolean;
+  todayEpochMs: number;
+}
+
+export const HistoryList = memo(function HistoryList({
+  events,
+  isComplete,
+  isSearching,
+  todayEpochMs,
+}: HistoryListProps) {
+  const router = useRouter();
+  const [filter, setFilter] = useState<HistoryFilter>("all");
+  const items = useMemo(() => insertDayHeaders(filterEvents(events, filter)), [events, filter]);
+  const openCall = useCallback(({ id }: CallEvent) => router.push(`/call/${id}`), [router]);
+
+  function renderItem({ item }: { item: DayHeader | CallEvent }) {
+    return "dayStartEpochMs" in item ? (
+      <SectionLabel className="px-5 pb-1 pt-3.5">
+        {formatDay(item.dayStartEpochMs, todayEpochMs)}
+      </SectionLabel>
+    ) : (
+      <HistoryRow event={item} onPress={openCall} />
+    );
+  }
+
+  const emptyState = isSearching ? (
+    <EmptyState
+      icon="search-off"
+      tone="neutral"
+      title="No calls found"
+      message="Try part of a name, a number or a rule’s name."
+    />
+  ) : (
+    <EmptyState
+      icon="filter-list"
+      tone="neutral"
+      title={`No ${filter} calls`}
+      message="Choose All to see every call."
+    />
+  );
+
+  return (
+    <FlatList
+      {...LONG_LIST_PROPS}
+      data={items}
+      renderItem={renderItem}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View className="-mb-2 gap-1 px-4 pt-1">
+          {!isSearching && (
+            <View className="pt-2">
+              <SevenDayCard events={events} todayEpochMs={todayEpochMs} />
+            </View>
+          )}
+          <HistoryFilters value={filter} onChange={setFilter} />
+        </View>
+      }
+      ListEmptyComponent={isComplete ? emptyState : <LoadingState label="Loading older calls…" />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: 24 } });

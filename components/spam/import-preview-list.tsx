@@ -1,0 +1,86 @@
+import { useMemo, useState } from "react";
+import { FlatList, View } from "react-native";
+
+import { Banner, FilterPill, ListRow, Text } from "@/components/ui";
+import { LONG_LIST_PROPS } from "@/constants/lists";
+import type { ImportPreviewItem, SpamImportPreview } from "@/lib/spam/import-preview";
+
+import { CoveredContactsWarning } from "./covered-contacts-warning";
+import { PatternRow, SPAM_ROW_CLASS_NAME } from "./spam-entry-row";
+
+const GROUPS = [
+  { name: "additions", label: "New" },
+  { name: "duplicates", label: "Duplicates" },
+  { name: "skipped", label: "Skipped" },
+] as const;
+
+type GroupName = (typeof GROUPS)[number]["name"];
+
+function PreviewRow({ item, groupName }: { item: ImportPreviewItem; groupName: GroupName }) {
+  if ("normalized" in item) {
+    if (groupName === "additions") return <PatternRow entry={item} />;
+    return <PatternRow entry={item} tone="neutral" subtitle="Already in list" />;
+  }
+  return (
+    <ListRow
+      className={SPAM_ROW_CLASS_NAME}
+      icon={groupName === "skipped" ? "warning" : "content-copy"}
+      tone={groupName === "skipped" ? "warning" : "neutral"}
+      title={
+        <Text variant="rowTitle" numberOfLines={2}>
+          {item.text}
+        </Text>
+      }
+      subtitle={`Line ${item.lineNumber} · ${item.reason}`}
+    />
+  );
+}
+
+export function ImportPreviewList(props: { sourceName: string; preview: SpamImportPreview }) {
+  const { sourceName, preview } = props;
+  const { additions, limitMessage } = preview;
+  const groups = GROUPS.filter(({ name }) => preview[name].length > 0);
+  const [groupName, setGroupName] = useState<GroupName>(groups[0]?.name ?? "additions");
+  const patterns = useMemo(() => additions.map(({ normalized }) => normalized), [additions]);
+
+  const header = (
+    <View className="gap-2 px-4 pt-3">
+      <Text variant="rowTitle" numberOfLines={2} className="px-1">
+        {sourceName}
+      </Text>
+      {additions.length === 0 && (
+        <Banner icon="info" message="Nothing to add: your spam list already has these numbers." />
+      )}
+      {limitMessage === null ? (
+        <CoveredContactsWarning patterns={patterns} />
+      ) : (
+        <Banner
+          tone="danger"
+          icon="error"
+          message={`${limitMessage} Shorten this list or delete some entries first.`}
+        />
+      )}
+      <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-x-1.5">
+        {groups.map(({ name, label }) => (
+          <FilterPill
+            key={name}
+            role="radio"
+            label={`${label} · ${preview[name].length.toLocaleString("en-US")}`}
+            selected={name === groupName}
+            onPress={() => setGroupName(name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+
+  return (
+    <FlatList<ImportPreviewItem>
+      {...LONG_LIST_PROPS}
+      data={preview[groupName]}
+      keyExtractor={(_item, index) => `${groupName}-${index}`}
+      renderItem={({ item }) => <PreviewRow item={item} groupName={groupName} />}
+      ListHeaderComponent={header}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import { ListRow, type ListRowProps, Text } from "@/components/ui";
+import { formatPattern } from "@/lib/phone/format";
+import type { SpamEntry } from "@/lib/spam/types";
+import { formatCount } from "@/lib/text";
+
+export const SPAM_ROW_CLASS_NAME = "min-h-[68px] border-b border-border px-5";
+
+interface PatternRowProps extends Omit<ListRowProps, "title"> {
+  entry: Pick<SpamEntry, "normalized" | "isRange" | "note">;
+}
+
+/** A number or range with its note, in the spam list and in an import preview. */
+export function PatternRow({ entry, ...props }: PatternRowProps) {
+  return (
+    <ListRow
+      className={SPAM_ROW_CLASS_NAME}
+      icon={entry.isRange ? "emergency" : "phone-disabled"}
+      tone={entry.isRange ? "accent" : "danger"}
+      title={formatPattern(entry.normalized)}
+      subtitle={
+        entry.note !== null && (
+          <Text variant="secondary" numberOfLines={2}>
+            {entry.note}
+          </Text>
+        )
+      }
+      {...props}
+    />
+  );
+}
+
+interface SpamEntryRowProps {
+  entry: SpamEntry;
+  onPress: (entry: SpamEntry) => void;
+}
+
+export const SpamEntryRow = memo(function SpamEntryRow({ entry, onPress }: SpamEntryRowProps) {
+  const labelParts = [formatPattern(entry.normalized), entry.note, formatCount(entry.hits, "hit")];
+  return (
+    <PatternRow
+      entry={entry}
+      aria-label={labelParts.filter(Boolean).join(", ")}
+      accessibilityHint="Edit or delete"
+      trailing={
+        <View className="items-end">
+          <Text variant="lead" className="font-bold">
+            {entry.hits.toLocaleString("en-US")}
+          </Text>
+          <Text variant="secondary">{entry.hits === 1 ? "hit" : "hits"}</Text>
+        </View>
+      }
+      onPress={() => onPress(entry)}
+    />
+  );
+});

@@ -1,0 +1,28 @@
+import { useDeferredValue, useMemo } from "react";
+
+import { buildSearchIndex, type SearchFields, searchItems } from "@/lib/search";
+
+import { useSettingsStore } from "./use-stores";
+
+/**
+ * The items that match `searchText`, updated after the keystroke has been drawn. A null
+ * `searchText` means that the search is closed, and no index is built.
+ */
+export function useSearch<Item>(
+  items: Item[],
+  searchText: string | null,
+  getFields: (item: Item) => SearchFields,
+): Item[] {
+  const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
+  const query = useDeferredValue(searchText?.trim() ?? "");
+  const isOpen = searchText !== null;
+
+  const index = useMemo(
+    () => (isOpen ? buildSearchIndex(items, getFields) : null),
+    [isOpen, items, getFields],
+  );
+  return useMemo(
+    () => (index && query ? searchItems(index, query, homeRegion) : items),
+    [index, query, homeRegion, items],
+  );
+}

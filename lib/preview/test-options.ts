@@ -1,0 +1,69 @@
+import type { ConditionType, Rule } from "@/lib/rules/types";
+import type { CallDirection } from "@/lib/services/call-control";
+
+export interface NamedOption {
+  id: string;
+  name: string;
+}
+
+export interface QuestionOption {
+  conditionId: string;
+  text: string;
+}
+
+/** The circumstances that can change a test's result, because an enabled rule reads them. */
+export interface TestOptions {
+  ssids: string[];
+  devices: NamedOption[];
+  calendars: NamedOption[];
+  questions: QuestionOption[];
+  usesMeetingTitle: boolean;
+  usesTime: boolean;
+  usesSim: boolean;
+  usesVerification: boolean;
+  usesHistory: boolean;
+}
+
+function listNamedOptions(names: Map<string, string>): NamedOption[] {
+  return [...names].map(([id, name]) => ({ id, name }));
+}
+
+export function listTestOptions(rules: readonly Rule[], direction: CallDirection): TestOptions {
+  const activeRules = rules.filter((rule) => rule.enabled && rule.direction === direction);
+  const conditions = activeRules.flatMap((rule) => rule.conditions);
+  const usesCondition = (type: ConditionType) => conditions.some((item) => item.type === type);
+
+  const ssids = new Set<string>();
+  const deviceNames = new Map<string, string>();
+  const calendarNames = new Map<string, string>();
+  const questions: QuestionOption[] = [];
+
+  for (const { id, type, params, displayNames = {} } of conditions) {
+    if (type === "wifiConnected") {
+      for (const ssid of params.ssids) ssids.add(ssid);
+    } else if (type === "bluetoothConnected") {
+      for (const key of params.deviceAddresses) deviceNames.set(key, displayNames[key] ?? key);
+    } else if (type === "calendarBusy") {
+      for (const key of params.calendarIds) calendarNames.set(key, displayNames[key] ?? key);
+    } else if (type === "question") {
+      questions.push({ conditionId: id, text: params.text });
+    }
+  }
+
+  const choosesSim = activeRules.some(({ actions }) =>
+    actions.some(({ type }) => type === "chooseSim" || type === "chooseLastUsedSim"),
+  );
+  return {
+    ssids: [...ssids],
+    devices: listNamedOptions(deviceNames),
+    calendars: listNamedOptions(calendarNames),
+    questions,
+    usesMeetingTitle: conditions.some(
+      (item) => item.type === "calendarBusy" && item.params.keyword,
+    ),
+    usesTime: usesCondition("timeWindow"),
+    usesSim: choosesSim || usesCondition("simIs"),
+    usesVerification: usesCondition("callerVerificationFailed"),
+    usesHistory: usesCondition("repeatCaller") || usesCondition("recentlyDialed"),
+  };
+}
