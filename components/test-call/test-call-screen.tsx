@@ -1,0 +1,97 @@
+import { useMemo, useState } from "react";
+
+import {
+  Card,
+  ListRow,
+  Screen,
+  SectionLabel,
+  SegmentedControl,
+  StackHeader,
+  Text,
+} from "@/components/ui";
+import { useSims } from "@/hooks/use-device-queries";
+import { useRulesStore } from "@/hooks/use-stores";
+import type { CallEvent } from "@/lib/history/types";
+import {
+  createTestForm,
+  createTestFormFromEvent,
+  isTestFormComplete,
+  type TestForm,
+} from "@/lib/preview/test-form";
+import { listTestOptions } from "@/lib/preview/test-options";
+import type { CallDirection } from "@/lib/services/call-control";
+import { getValueOrDefault } from "@/lib/services/reading";
+
+import { CircumstanceDetails } from "./circumstance-details";
+import { CircumstancePills } from "./circumstance-pills";
+import { MissingRoleBanner } from "./missing-role-banner";
+import { NumberField } from "./number-field";
+import { TestResult } from "./test-result";
+
+const DIRECTION_OPTIONS = [
+  { value: "incoming", label: "Incoming" },
+  { value: "outgoing", label: "Outgoing" },
+] as const;
+
+interface TestCallScreenProps {
+  direction: CallDirection;
+  /** A past call to start from. */
+  event?: CallEvent;
+}
+
+export function TestCallScreen({ direction, event }: TestCallScreenProps) {
+  const rules = useRulesStore((state) => state.rules);
+  const [form, setForm] = useState(() =>
+    event
+      ? createTestFormFromEvent(event, listTestOptions(rules, direction).usesTime)
+      : createTestForm(direction),
+  );
+  const updateForm = (update: Partial<TestForm>) =>
+    setForm((current) => ({ ...current, ...update }));
+  const options = useMemo(() => listTestOptions(rules, form.direction), [rules, form.direction]);
+
+  const sims = getValueOrDefault(useSims().data, []);
+  const sim = sims.find((item) => item.subscriptionId === form.subscriptionId) ?? sims[0];
+  const subscriptionId = sim?.subscriptionId ?? null;
+
+  return (
+    <Screen header={<StackHeader title="Test a call" />}>
+      <SegmentedControl
+        label="Direction"
+        options={DIRECTION_OPTIONS}
+        value={form.direction}
+        onChange={(value) => updateForm({ direction: value })}
+      />
+      <MissingRoleBanner direction={form.direction} />
+      <NumberField form={form} onChange={updateForm} />
+
+      <SectionLabel>Pretend that</SectionLabel>
+      <CircumstancePills form={form} options={options} onChange={updateForm} />
+      <CircumstanceDetails
+        form={form}
+        options={options}
+        sims={sims}
+        subscriptionId={subscriptionId}
+        onChange={updateForm}
+      />
+
+      <SectionLabel>Result</SectionLabel>
+      {isTestFormComplete(form) ? (
+        <TestResult form={form} subscriptionId={subscriptionId} />
+      ) : (
+        <Card>
+          <ListRow
+            icon="science"
+            tone="neutral"
+            title="Enter a number or choose a contact"
+            subtitle="You’ll see what your rules would do, and why."
+          />
+        </Card>
+      )}
+      <Text variant="secondary" className="px-1">
+        No call is placed and nothing is saved.
+        {options.usesHistory && " Rules about earlier calls use your real history."}
+      </Text>
+    </Screen>
+  );
+}
