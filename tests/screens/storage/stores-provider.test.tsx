@@ -22,7 +22,7 @@ function StoredData() {
 }
 
 function renderProvider(device) {
-  const services = { database: device.startDatabase() };
+  const services = { database: device.startDatabase(), haptics: { playSelection: jest.fn() } };
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
       <ServicesProvider services={services}>
