@@ -1,15 +1,18 @@
 import "@/global.css";
 import { ThemeProvider } from "@react-navigation/native";
-import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { PurchaseProvider } from "@/components/purchase/purchase-provider";
 import { QueryProvider } from "@/components/query-provider";
+import { RootNavigator } from "@/components/root-navigator";
 import { StoresProvider } from "@/components/stores-provider";
 import { SnackbarProvider } from "@/components/ui";
 import { useAppFonts } from "@/hooks/use-app-fonts";
 import { useNavigationTheme } from "@/hooks/use-navigation-theme";
+
+export { RecoveryScreen as ErrorBoundary } from "@/components/recovery-screen";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -31,7 +34,9 @@ export default function RootLayout() {
           <StatusBar style="auto" />
           <QueryProvider>
             <StoresProvider>
-              <Stack screenOptions={{ headerShown: false }} />
+              <PurchaseProvider>
+                <RootNavigator />
+              </PurchaseProvider>
             </StoresProvider>
           </QueryProvider>
         </SnackbarProvider>

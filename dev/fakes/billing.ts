@@ -1,7 +1,7 @@
 import { verifyUnlockCode } from "@/lib/license/unlock-code";
 import { type Billing, PurchaseError } from "@/lib/services/billing";
 
-import { DEV_UNLOCK_PUBLIC_KEY } from "../keys/unlock";
+import { DEV_UNLOCK_CODE, DEV_UNLOCK_PUBLIC_KEY } from "../keys/unlock";
 import { waitForDelay } from "./delay";
 import type { Device } from "./device-state";
 
@@ -13,7 +13,7 @@ export function createFakeBilling(device: Device): Billing {
       await waitForDelay(device.getState().purchaseDelayMs);
       const { purchaseResult } = device.getState();
       if (purchaseResult !== "success") throw new PurchaseError(purchaseResult);
-      return { token: "dev-purchase-token" };
+      return { token: DEV_UNLOCK_CODE };
     },
     async restore(code) {
       await waitForDelay(device.getState().purchaseDelayMs);

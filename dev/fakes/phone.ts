@@ -41,6 +41,7 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
   const { packs = [], runTask = handleCall } = options;
   const device = createDevice(options.device);
   const focusEvents = createEmitter();
+  const backPressEvents = createEmitter();
   const system = createFakeSystemServices(device);
   const { questionPrompt, answerQuestion } = createFakeQuestionPrompt(device);
   const { notifications, ...notificationCommands } = createFakeNotifications(device);
@@ -69,7 +70,10 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
       permissions: createFakePermissions(device),
       billing: createFakeBilling(device),
       packServer: createFakePackServer(device, packs),
-      lifecycle: { subscribeToFocus: focusEvents.subscribe },
+      lifecycle: {
+        subscribeToFocus: focusEvents.subscribe,
+        interceptBackPress: backPressEvents.subscribe,
+      },
       ...options.services,
     };
   }
@@ -89,6 +93,8 @@ export function createFakePhone(options: FakePhoneOptions = {}) {
     answerQuestion,
     /** The user returns to the app. */
     focusApp: () => focusEvents.emit(),
+    /** Reaches only a screen that intercepts the system back button. */
+    pressBack: () => backPressEvents.emit(),
     /** Starts a cold process: new services, with nothing cached, over the same storage. */
     restart(): Services {
       services = createServices();

@@ -8,7 +8,7 @@ export class PurchaseError extends Error {
 }
 
 export interface Billing {
-  /** Rejects with a `PurchaseError`. */
+  /** `token` is a code that `restore` accepts. Rejects with a `PurchaseError`. */
   purchase(): Promise<{ token: string }>;
   restore(code: string): Promise<"valid" | "invalid">;
 }

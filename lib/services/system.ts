@@ -40,6 +40,8 @@ export interface SharedTextService {
 export interface AppLifecycle {
   /** Fires when the app's window regains focus, which is when the clipboard becomes readable. */
   subscribeToFocus(listener: () => void): () => void;
+  /** While subscribed, the system back button calls `listener` instead of navigating. */
+  interceptBackPress(listener: () => void): () => void;
 }
 
 export interface Haptics {

@@ -1,0 +1,5 @@
+import { OnboardingFlow } from "@/components/onboarding/onboarding-flow";
+
+export default function OnboardingRoute() {
+  return <OnboardingFlow />;
+}

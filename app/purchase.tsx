@@ -1,0 +1,5 @@
+import { PurchaseScreen } from "@/components/purchase/purchase-screen";
+
+export default function PurchaseRoute() {
+  return <PurchaseScreen />;
+}

@@ -1,0 +1,26 @@
+import { useCopyText } from "@/components/clipboard/use-copy-text";
+import { Button, Card, SectionLabel, Text } from "@/components/ui";
+
+export function UnlockCodeCard({ code }: { code: string }) {
+  const copyText = useCopyText();
+
+  return (
+    <>
+      <SectionLabel>Your unlock code</SectionLabel>
+      <Card className="gap-3 p-4">
+        <Text selectable className="font-medium tracking-[0.6px]">
+          {code}
+        </Text>
+        <Text variant="secondary">
+          Keep it somewhere safe. You need it after a reinstall or on a new phone.
+        </Text>
+        <Button
+          variant="tonal"
+          icon="content-copy"
+          label="Copy code"
+          onPress={() => copyText(code, "Code copied")}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { HeroHeading } from "@/components/hero-heading";
+import { Banner, Button, Screen, StackHeader } from "@/components/ui";
+
+import { usePurchase } from "./purchase-provider";
+import { UnlockCodeCard } from "./unlock-code-card";
+
+export function UnsavedUnlockScreen({ code }: { code: string }) {
+  const retry = useMutation({ mutationFn: usePurchase().saveToken });
+
+  return (
+    <Screen
+      header={<StackHeader navigationIcon="close" />}
+      contentClassName="pt-8"
+      footerVariant="plain"
+      footer={
+        <>
+          {retry.isSuccess && (
+            <Banner
+              tone="warning"
+              icon="error-outline"
+              message="Still couldn’t save. Copy your code first."
+            />
+          )}
+          <Button label="Save again" loading={retry.isPending} onPress={() => retry.mutate(code)} />
+        </>
+      }
+    >
+      <HeroHeading
+        icon="sync-problem"
+        title="Couldn’t save your unlock"
+        message="You won’t have to pay again. Free up some space on your phone, then save again."
+      />
+      <UnlockCodeCard code={code} />
+    </Screen>
+  );
+}

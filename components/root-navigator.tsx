@@ -1,0 +1,36 @@
+import { Stack } from "expo-router";
+
+import { NumberOffers } from "@/components/clipboard/number-offers";
+import { useNotificationTaps } from "@/hooks/use-notification-taps";
+import { useSettingsStore } from "@/hooks/use-stores";
+import { useTrialReminders } from "@/hooks/use-trial-reminders";
+
+/** The first is where the user lands when onboarding ends. */
+const APP_ROUTE_NAMES = ["(tabs)", "purchase", "guide/index", "guide/[slug]"];
+
+/** These wait for onboarding, because they need the app's routes and the home country. */
+function OnboardedEffects() {
+  useNotificationTaps();
+  return <NumberOffers />;
+}
+
+export function RootNavigator() {
+  const isOnboarded = useSettingsStore((state) => state.settings.onboarded);
+  useTrialReminders();
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={isOnboarded}>
+          {APP_ROUTE_NAMES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+      </Stack>
+      {isOnboarded && <OnboardedEffects />}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from "react";
+
+import { Button, Chip, ConfirmDialog, ListRow } from "@/components/ui";
+import { useErrorSnackbar } from "@/components/use-error-snackbar";
+import { LOCATION_DISCLOSURE, PERMISSION_TILES } from "@/constants/permission-appearance";
+import { PERMISSION_LABELS } from "@/constants/permission-labels";
+import { useRequestPermission } from "@/hooks/use-request-permission";
+import { useRulesStore } from "@/hooks/use-stores";
+import { listRequiredPermissions } from "@/lib/rules/required-permissions";
+import type { PermissionName, PermissionStatus } from "@/lib/services/permissions";
+import { formatCount } from "@/lib/text";
+
+interface PermissionRowProps {
+  name: PermissionName;
+  /** Undefined while loading. */
+  status: PermissionStatus | undefined;
+}
+
+export function PermissionRow({ name, status }: PermissionRowProps) {
+  const { title } = PERMISSION_LABELS[name];
+  const requestPermission = useRequestPermission();
+  const showError = useErrorSnackbar();
+  const [isDisclosing, setIsDisclosing] = useState(false);
+  const ruleCount = useRulesStore(
+    ({ rules }) =>
+      rules.filter((rule) => rule.enabled && listRequiredPermissions(rule).includes(name)).length,
+  );
+
+  function fixPermission() {
+    setIsDisclosing(false);
+    requestPermission(name).catch(showError);
+  }
+
+  const isMissing = status === "denied" || status === "blocked";
+  const usage =
+    ruleCount === 0 ? "Off" : `${formatCount(ruleCount, "rule needs", "rules need")} this`;
+
+  return (
+    <>
+      <ListRow
+        {...PERMISSION_TILES[name]}
+        title={title}
+        subtitle={isMissing ? usage : undefined}
+        trailing={
+          isMissing ? (
+            <Button
+              pill
+              variant="tonal"
+              label="Fix"
+              aria-label={`Fix ${title}`}
+              onPress={name === "location" ? () => setIsDisclosing(true) : fixPermission}
+            />
+          ) : (
+            status && <Chip tone="success" icon="check" label="On" />
+          )
+        }
+      />
+      {name === "location" && (
+        <ConfirmDialog
+          visible={isDisclosing}
+          title="Allow location for Wi-Fi rules?"
+          message={`${LOCATION_DISCLOSURE} When Android asks, choose “Allow all the time”.`}
+          confirmLabel="Continue"
+          onConfirm={fixPermission}
+          onCancel={() => setIsDisclosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { useCallback } from "react";
+
+import { useSnackbar } from "@/components/ui";
+import { getUserMessage } from "@/lib/user-error";
+
+export function useErrorSnackbar() {
+  const { showSnackbar } = useSnackbar();
+  return useCallback(
+    (error: unknown) => showSnackbar({ message: getUserMessage(error) }),
+    [showSnackbar],
+  );
+}

@@ -1,0 +1,17 @@
+import { useEffect } from "react";
+
+import { syncTrialReminders } from "@/lib/license/reminders";
+import { useServices } from "@/lib/services/context";
+import { ignoreError } from "@/lib/storage/errors";
+
+import { useLicenseStore, useSettingsStore } from "./use-stores";
+
+export function useTrialReminders(): void {
+  const services = useServices();
+  const firstRunAt = useSettingsStore((state) => state.settings.firstRunAt);
+  const isUnlocked = useLicenseStore((state) => state.license.unlockToken !== null);
+
+  useEffect(() => {
+    syncTrialReminders(services, firstRunAt, isUnlocked).catch(ignoreError);
+  }, [services, firstRunAt, isUnlocked]);
+}
