@@ -4,6 +4,7 @@ import type { Lists } from "@/lib/storage/types";
 import { DOCUMENT_VALIDATORS } from "@/lib/storage/validators";
 import { UserError } from "@/lib/user-error";
 
+import { addDependentPacks, removePackItems } from "./pack-membership";
 import { planImport } from "./plan";
 import type { ImportCommands } from "./types";
 
@@ -26,10 +27,11 @@ export function createImportCommands({ database, clock, ids }: StoreServices): I
     previewImport: async (batch) => planImport(await loadLists(), batch),
 
     importBatch: (batch) =>
-      saveLists(({ rules, spamEntries }) => {
-        const plan = planImport({ rules, spamEntries }, batch);
+      saveLists((storedLists) => {
+        const plan = planImport(storedLists, batch);
         if (plan.limitMessage !== null) throw new UserError(plan.limitMessage);
 
+        const { rules, spamEntries } = addDependentPacks(storedLists, plan.duplicates);
         const createdAt = getTimestamp(clock);
         const newRules = plan.additions.rules.map(({ definition, ...state }) => ({
           ...createRule(definition, ids, createdAt),
@@ -48,9 +50,8 @@ export function createImportCommands({ database, clock, ids }: StoreServices): I
 
     removePack: (packId) =>
       saveLists((lists) => {
-        const isKept = (item: { sourcePackId: string | null }) => item.sourcePackId !== packId;
-        const rules = assignPriorities(lists.rules.filter(isKept));
-        const spamEntries = lists.spamEntries.filter(isKept);
+        const rules = assignPriorities(removePackItems(lists.rules, packId));
+        const spamEntries = removePackItems(lists.spamEntries, packId);
         const ruleCount = lists.rules.length - rules.length;
         const spamEntryCount = lists.spamEntries.length - spamEntries.length;
         return [

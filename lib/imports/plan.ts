@@ -9,6 +9,7 @@ function splitDuplicates<Item>(
   items: Item[],
   storedKeys: string[],
   getKey: (item: Item) => string,
+  keepsRepeatedItems = false,
 ) {
   const seenKeys = new Set(storedKeys);
   const additions: Item[] = [];
@@ -16,7 +17,7 @@ function splitDuplicates<Item>(
   for (const item of items) {
     const key = getKey(item);
     (seenKeys.has(key) ? duplicates : additions).push(item);
-    seenKeys.add(key);
+    if (!keepsRepeatedItems) seenKeys.add(key);
   }
   return { additions, duplicates };
 }
@@ -37,8 +38,11 @@ function findLimitMessage(lists: Lists, { rules, spamEntries }: ImportBatch): st
 }
 
 export function planImport(lists: Lists, batch: ImportBatch): ImportPlan {
-  const rules = splitDuplicates(batch.rules, lists.rules.map(getRuleFingerprint), (rule) =>
-    getRuleFingerprint(rule.definition),
+  const rules = splitDuplicates(
+    batch.rules,
+    lists.rules.map(getRuleFingerprint),
+    (rule) => getRuleFingerprint(rule.definition),
+    batch.keepsRepeatedRules,
   );
   const getPattern = (entry: { normalized: string }) => entry.normalized;
   const entries = splitDuplicates(batch.spamEntries, lists.spamEntries.map(getPattern), getPattern);

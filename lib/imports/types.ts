@@ -6,6 +6,7 @@ export interface ImportedRule {
   enabled: boolean;
   needsReview: boolean;
   sourcePackId: string | null;
+  dependentPackIds?: string[];
 }
 
 export type ImportedSpamEntry = Omit<SpamEntry, "id">;
@@ -14,6 +15,14 @@ export type ImportedSpamEntry = Omit<SpamEntry, "id">;
 export interface ImportBatch {
   rules: ImportedRule[];
   spamEntries: ImportedSpamEntry[];
+  /** Compares rules only with stored ones. An export may hold one rule twice, one copy turned off. */
+  keepsRepeatedRules?: boolean;
+}
+
+/** A batch, and the names of the items that were left out of it because they are invalid. */
+export interface ParsedImport {
+  batch: ImportBatch;
+  invalidLabels: { rules: string[]; spamEntries: string[] };
 }
 
 /** A batch split against the stored data. An item that repeats within the batch is a duplicate. */
@@ -34,5 +43,6 @@ export interface ImportCommands {
   previewImport(batch: ImportBatch): Promise<ImportPlan>;
   /** Appends the rules in batch order. Adds nothing when the batch exceeds a limit. */
   importBatch(batch: ImportBatch): Promise<ImportResult>;
+  /** Keeps the items that the user added and those that another imported pack depends on. */
   removePack(packId: string): Promise<{ ruleCount: number; spamEntryCount: number }>;
 }

@@ -61,6 +61,16 @@ export function parsePattern(input: string, homeRegion: RegionCode): PatternResu
   return { isValid: true, normalized: isRange ? `${normalized}*` : normalized, isRange };
 }
 
+/** Accepts only the output form of `parsePattern`, so that no home region can change its meaning. */
+export function parseNormalizedPattern(normalized: string): PatternResult {
+  if (!/^(\+\d+\*?|\d+)$/.test(normalized)) {
+    return rejectPattern("Start with + and the country code");
+  }
+  const isRange = normalized.endsWith("*");
+  const lengthError = findLengthError(normalized, isRange);
+  return lengthError ? rejectPattern(lengthError) : { isValid: true, normalized, isRange };
+}
+
 /** True when every number that matches `inner` also matches `outer`. Both are normalized. */
 export function coversPattern(outer: string, inner: string): boolean {
   return outer.endsWith("*") ? inner.startsWith(outer.slice(0, -1)) : inner === outer;

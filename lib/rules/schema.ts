@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import { MAX_CONDITIONS_PER_RULE, MAX_RULE_NAME_LENGTH } from "@/constants/limits";
-import { parsePattern } from "@/lib/phone/pattern";
+import { parseNormalizedPattern, parsePattern, type PatternResult } from "@/lib/phone/pattern";
 import type { RegionCode } from "@/lib/phone/region";
 
 import { actionSchema } from "./action-schema";
@@ -28,6 +28,7 @@ export const ruleFieldsSchema = z.object({
 });
 
 type RuleFields = z.output<typeof ruleFieldsSchema>;
+type PatternParser = (input: string) => PatternResult;
 
 function checkCompatibility(rule: RuleFields, context: z.RefinementCtx): void {
   const directionMessage = `Not available for ${rule.direction} calls`;
@@ -48,10 +49,10 @@ function checkCompatibility(rule: RuleFields, context: z.RefinementCtx): void {
   });
 }
 
-function normalizePatterns(rule: RuleFields, homeRegion: RegionCode, context: z.RefinementCtx) {
+function normalizePatterns(rule: RuleFields, parseInput: PatternParser, context: z.RefinementCtx) {
   const conditions = rule.conditions.map((condition, index) => {
     if (condition.type !== "numberMatches") return condition;
-    const result = parsePattern(condition.params.pattern, homeRegion);
+    const result = parseInput(condition.params.pattern);
     if (result.isValid) return { ...condition, params: { pattern: result.normalized } };
     const path = ["conditions", index, "params", "pattern"];
     context.addIssue({ code: "custom", path, message: result.message });
@@ -60,12 +61,19 @@ function normalizePatterns(rule: RuleFields, homeRegion: RegionCode, context: z.
   return { ...rule, conditions };
 }
 
+function defineRuleSchema(parseInput: PatternParser) {
+  return ruleFieldsSchema
+    .superRefine(checkCompatibility)
+    .transform((rule, context) => normalizePatterns(rule, parseInput, context));
+}
+
 /**
  * The one schema for rules from the editor, a file or a pack. It drops unknown fields and
  * normalizes number patterns for `homeRegion`. Issue messages are written for the user.
  */
 export function createRuleSchema(homeRegion: RegionCode) {
-  return ruleFieldsSchema
-    .superRefine(checkCompatibility)
-    .transform((rule, context) => normalizePatterns(rule, homeRegion, context));
+  return defineRuleSchema((input) => parsePattern(input, homeRegion));
 }
+
+/** The same checks for a rule whose patterns are already normalized, in any home region. */
+export const normalizedRuleSchema = defineRuleSchema(parseNormalizedPattern);

@@ -35,6 +35,8 @@ export interface Rule extends RuleDefinition {
   createdAt: string;
   updatedAt: string;
   sourcePackId: string | null;
+  /** Imported packs that skipped their own copy of this rule, and so depend on it. */
+  dependentPackIds?: string[];
   /** Imported with ids from another phone. Saving the rule in the editor clears it. */
   needsReview: boolean;
 }

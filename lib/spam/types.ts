@@ -12,6 +12,8 @@ export interface SpamEntry {
   lastHitAt: string | null;
   createdAt: string;
   sourcePackId: string | null;
+  /** Imported packs that skipped their own copy of this entry, and so depend on it. */
+  dependentPackIds?: string[];
 }
 
 export interface SpamEntryInput {

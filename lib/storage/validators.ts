@@ -21,6 +21,7 @@ const ruleSchema = ruleFieldsSchema.extend({
   createdAt: dateSchema,
   updatedAt: dateSchema,
   sourcePackId: nullableText,
+  dependentPackIds: z.array(z.string()).optional(),
   needsReview: z.boolean(),
 });
 
@@ -54,6 +55,7 @@ const spamEntrySchema = z.object({
   lastHitAt: dateSchema.nullable(),
   createdAt: dateSchema,
   sourcePackId: nullableText,
+  dependentPackIds: z.array(z.string()).optional(),
 }) satisfies z.ZodType<SpamEntry>;
 
 const labelsSchema = z.array(z.object({ label: z.string() }));
