@@ -15,7 +15,7 @@ const OUTGOING_ACTIONS: ActionDefinition[] = [
   { type: "chooseSim", params: { subscriptionId: 2 }, displayNames: { 2: "Work" } },
 ];
 
-/** A stranger passes the first two conditions and fails the pattern, so all three are evaluated. */
+/** A stranger passes the first two conditions and fails the third, so all three are evaluated. */
 function generateConditions(
   index: number,
   groups: DeviceState["groups"],
@@ -23,13 +23,13 @@ function generateConditions(
 ): ConditionDefinition[] {
   const { id, name } = random.pickItem(groups);
   return [
-    { type: "inGroup", negate: true, params: { groupIds: [id] }, displayNames: { [id]: name } },
+    { type: "numberMatches", negate: true, params: { pattern: `+4930${1_000 + index}*` } },
     random.pickItem<ConditionDefinition>([
+      { type: "inGroup", negate: true, params: { groupIds: [id] }, displayNames: { [id]: name } },
       { type: "notInContacts", negate: false, params: {} },
       { type: "inSpamList", negate: true, params: {} },
-      { type: "wifiConnected", negate: true, params: { ssids: ["Office"] } },
     ]),
-    { type: "numberMatches", negate: false, params: { pattern: `+4930${1_000 + index}*` } },
+    { type: "wifiConnected", negate: false, params: { ssids: [`Branch ${index + 1}`] } },
   ];
 }
 

@@ -21,12 +21,21 @@ export interface RuleEvaluation {
   results: ConditionResult[];
 }
 
-/** Cheapest first, so that a rule that is already decided reads nothing and asks nothing. */
-const STAGES = ["call", "facts", "question"] as const;
+function getCostRank({ type }: Condition): number {
+  if (type === "question") return 2;
+  return CONDITION_EVALUATORS[type].factNames.length === 0 ? 0 : 1;
+}
 
-function getStage({ type }: Condition): (typeof STAGES)[number] {
-  if (type === "question") return "question";
-  return CONDITION_EVALUATORS[type].factNames.length === 0 ? "call" : "facts";
+/** Rules are immutable, and replay evaluates each one hundreds of times. */
+const sortedConditionsByRule = new WeakMap<Rule, Condition[]>();
+
+/** Cheapest first, so that a rule that is already decided reads nothing and asks nothing. */
+function sortConditions(rule: Rule): Condition[] {
+  const sortedConditions = [0, 1, 2].flatMap((rank) =>
+    rule.conditions.filter((condition) => getCostRank(condition) === rank),
+  );
+  sortedConditionsByRule.set(rule, sortedConditions);
+  return sortedConditions;
 }
 
 function createResult(
@@ -57,28 +66,24 @@ export async function evaluateRule(
   const results: ConditionResult[] = [];
   let hasUnknownValue = false;
 
-  for (const stage of STAGES) {
-    for (const condition of rule.conditions) {
-      if (getStage(condition) !== stage) continue;
-
-      let result: ConditionResult;
-      if (condition.type === "question") {
-        if (needsAll && hasUnknownValue) break;
-        const answer = canAsk ? await context.askQuestion(condition) : NO_ANSWER;
-        const reading = mapReading(answer, (value) => value ?? condition.params.defaultAnswer);
-        result = createResult(condition, reading, answer.isAvailable && answer.value === null);
-      } else {
-        for (const name of CONDITION_EVALUATORS[condition.type].factNames) {
-          if (!context.facts.find(name)) await context.facts.load(name);
-        }
-        result = createResult(condition, evaluateCondition(condition, context));
+  for (const condition of sortedConditionsByRule.get(rule) ?? sortConditions(rule)) {
+    let result: ConditionResult;
+    if (condition.type === "question") {
+      if (needsAll && hasUnknownValue) break;
+      const answer = canAsk ? await context.askQuestion(condition) : NO_ANSWER;
+      const reading = mapReading(answer, (value) => value ?? condition.params.defaultAnswer);
+      result = createResult(condition, reading, answer.isAvailable && answer.value === null);
+    } else {
+      for (const name of CONDITION_EVALUATORS[condition.type].factNames) {
+        if (!context.facts.find(name)) await context.facts.load(name);
       }
-      results.push(result);
+      result = createResult(condition, evaluateCondition(condition, context));
+    }
+    results.push(result);
 
-      if (isValueUnknown(result)) hasUnknownValue = true;
-      else if (result.isTrue !== needsAll) {
-        return { rule, isMatch: result.isTrue, isIndeterminate: false, results };
-      }
+    if (isValueUnknown(result)) hasUnknownValue = true;
+    else if (result.isTrue !== needsAll) {
+      return { rule, isMatch: result.isTrue, isIndeterminate: false, results };
     }
   }
   return { rule, isMatch: needsAll && !hasUnknownValue, isIndeterminate: hasUnknownValue, results };
