@@ -25,6 +25,7 @@ function UnplacedCallCard({ call }: { call: UnplacedCall }) {
     <HeadsUpCard
       icon="phone-disabled"
       title="Call not placed"
+      onClear={() => phone.device.setState({ unplacedCall: null })}
       body={`Your call to ${call.number} was stopped before your rules could finish.`}
     >
       <Button pill variant="tonal" label="Call hidden" onPress={() => placeCall("placedHidden")} />
@@ -33,12 +34,6 @@ function UnplacedCallCard({ call }: { call: UnplacedCall }) {
         variant="tonal"
         label="Call without rules"
         onPress={() => placeCall("placedWithoutRules")}
-      />
-      <Button
-        pill
-        variant="text"
-        label="Clear"
-        onPress={() => phone.device.setState({ unplacedCall: null })}
       />
     </HeadsUpCard>
   );
@@ -117,18 +112,17 @@ export function HeadsUpLayer() {
       )}
       {unplacedCall && !question && <UnplacedCallCard call={unplacedCall} />}
       {alert && (
-        <HeadsUpCard icon="notifications" title={alert.title} body={alert.body}>
+        <HeadsUpCard
+          icon="notifications"
+          title={alert.title}
+          body={alert.body}
+          onClear={() => phone.dismissNotification(alert.id)}
+        >
           <Button
             pill
             variant="tonal"
             label="Open"
             onPress={() => phone.tapNotification(alert.id)}
-          />
-          <Button
-            pill
-            variant="text"
-            label="Clear"
-            onPress={() => phone.dismissNotification(alert.id)}
           />
         </HeadsUpCard>
       )}
