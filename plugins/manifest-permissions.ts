@@ -17,7 +17,8 @@ export const BLOCKED_PERMISSIONS = [
   "android.permission.WRITE_CALL_LOG",
   "android.permission.PROCESS_OUTGOING_CALLS",
 
-  // Expo's template, expo-file-system and expo-contacts.
+  // Expo's template, expo-image, expo-file-system and expo-contacts.
+  "android.permission.ACCESS_NETWORK_STATE",
   "android.permission.SYSTEM_ALERT_WINDOW",
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.WRITE_EXTERNAL_STORAGE",

@@ -1,5 +1,5 @@
 import { ed25519 } from "@noble/curves/ed25519.js";
-import { base32crockford, hex, utf8 } from "@scure/base";
+import { base32crockford, hex } from "@scure/base";
 
 /** With the 64-byte signature this makes 70 bytes: exactly 112 Base32 characters. */
 export const SERIAL_BYTE_COUNT = 6;
@@ -9,7 +9,9 @@ const CODE_LENGTH = 112;
 const SIGNING_CONTEXT = "ringrule-unlock-v1";
 
 function createSignedMessage(serial: Uint8Array): Uint8Array {
-  return Uint8Array.of(...utf8.decode(SIGNING_CONTEXT), ...serial);
+  // Not @scure/base's utf8: Metro resolves its check for String.isWellFormed with the build
+  // machine's Node.js, so a release would call that method on Hermes unchecked.
+  return Uint8Array.of(...new TextEncoder().encode(SIGNING_CONTEXT), ...serial);
 }
 
 /** Returns `serial` and its Ed25519 signature as hyphenated Crockford Base32. Keys are hex. */
