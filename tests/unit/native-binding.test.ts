@@ -31,8 +31,12 @@ function listKotlinFunctions() {
 }
 
 function listBindingFunctions() {
-  const path = "modules/call-control/src/call-control.types.ts";
-  return findDeclaration(path, "CallControlModule").members.map((method) => ({
+  const methods = [
+    ...findDeclaration("lib/services/call-control.ts", "CallControl").members,
+    ...findDeclaration("modules/call-control/src/call-control.types.ts", "CallControlModule")
+      .members,
+  ];
+  return methods.map((method) => ({
     name: method.name.text,
     isAsync: method.type.getText().startsWith("Promise<"),
     parameters: method.parameters.map((parameter) => parameter.name.text),
