@@ -1,3 +1,4 @@
+import { BackupSection } from "@/components/backup/backup-section";
 import { AboutSection } from "@/components/settings/about-section";
 import { LicenseCard } from "@/components/settings/license-card";
 import { PermissionList } from "@/components/settings/permission-list";
@@ -12,6 +13,7 @@ export default function SettingsRoute() {
       <PreferencesSection />
       <SectionLabel>Permissions</SectionLabel>
       <PermissionList names={PERMISSION_NAMES} />
+      <BackupSection />
       <AboutSection />
     </Screen>
   );

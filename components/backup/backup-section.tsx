@@ -2,22 +2,21 @@ import { useMutation } from "@tanstack/react-query";
 import { ActivityIndicator } from "react-native";
 
 import { ImportSheet } from "@/components/imports/import-sheet";
-import { GroupedCard, ListRow, SectionLabel, useSnackbar } from "@/components/ui";
+import { GroupedCard, ListRow, SectionLabel } from "@/components/ui";
+import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { useColors } from "@/hooks/use-colors";
 import { useImportFlow } from "@/hooks/use-import-flow";
 import { shareExportFile } from "@/lib/backup/export-file";
 import { readExportFile } from "@/lib/backup/import-file";
 import { useServices } from "@/lib/services/context";
 import { getTimestamp } from "@/lib/storage/store-services";
-import { getUserMessage } from "@/lib/user-error";
 
 /** The Settings group that exports and imports the rules and the spam list. */
 export function BackupSection() {
   const services = useServices();
   const colors = useColors();
   const flow = useImportFlow();
-  const { showSnackbar } = useSnackbar();
-  const showError = (error: unknown) => showSnackbar({ message: getUserMessage(error) });
+  const showError = useErrorSnackbar();
 
   const exportFile = useMutation({
     mutationFn: () => shareExportFile(services),
