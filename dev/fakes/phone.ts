@@ -3,6 +3,7 @@ import type { CallRequest } from "@/lib/services/call-control";
 import type { KeyValueStorage, PrivateFiles } from "@/lib/services/storage";
 import type { Services } from "@/lib/services/types";
 import { createDatabase } from "@/lib/storage/database";
+import { PACK_FILES } from "@/server/packs";
 
 import { createFakeBilling } from "./billing";
 import { createFakeContacts } from "./contacts";
@@ -26,6 +27,7 @@ export interface FakePhoneOptions {
   device?: Partial<DeviceState>;
   storage?: KeyValueStorage;
   files?: PrivateFiles;
+  /** Defaults to the packs that the real server serves. */
   packs?: readonly ServedPack[];
   /** Services that replace their fakes. */
   services?: Partial<Services>;
@@ -38,7 +40,7 @@ export type FakePhone = ReturnType<typeof createFakePhone>;
 /** A phone with the app installed: a fake for every service, all driven by `device`. */
 export function createFakePhone(options: FakePhoneOptions = {}) {
   const { storage = createMemoryStorage(), files = createMemoryFiles() } = options;
-  const { packs = [], runTask = handleCall } = options;
+  const { packs = PACK_FILES, runTask = handleCall } = options;
   const device = createDevice(options.device);
   const focusEvents = createEmitter();
   const backPressEvents = createEmitter();
