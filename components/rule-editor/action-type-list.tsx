@@ -22,7 +22,7 @@ function HiddenSimsBanner() {
     <Banner
       icon="sim-card"
       message="Choosing a SIM needs phone access"
-      actionLabel="Allow"
+      actionLabel="Allow access"
       onAction={() => requestPermission("phone")}
     />
   ) : (

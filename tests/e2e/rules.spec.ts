@@ -1,0 +1,66 @@
+import AxeBuilder from "@axe-core/playwright";
+import type { Locator, Page } from "@playwright/test";
+
+import { expect, test } from "./support/fixtures";
+
+const getCard = (page: Page, name: string) => page.getByRole("button", { name: `${name} IF` });
+const pressButton = (page: Page, name: string) =>
+  page.getByRole("button", { name, exact: true }).click();
+
+async function expectFirstRules(page: Page, names: string[]) {
+  for (const [index, name] of names.entries()) {
+    await expect(page.getByRole("switch").nth(index)).toHaveAccessibleName(name);
+  }
+}
+
+async function dragBy(page: Page, target: Locator, offset: { x: number; y: number }) {
+  const box = (await target.boundingBox())!;
+  const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  // The list starts a drag in a render that follows the press.
+  await page.waitForTimeout(300);
+  await page.mouse.move(start.x + offset.x, start.y + offset.y, { steps: 20 });
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+}
+
+async function expectNoAccessibilityViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze();
+  expect(violations).toEqual([]);
+}
+
+test.beforeEach(async ({ phone }) => {
+  await phone.openApp({ data: "sample" });
+});
+
+test("dragging a card by its handle changes the stored order", async ({ page, phone }) => {
+  await dragBy(page, page.getByTestId("drag-handle").first(), { x: 0, y: 90 });
+  await expectFirstRules(page, ["Block spam", "Family always rings"]);
+
+  await phone.restartApp();
+
+  await expectFirstRules(page, ["Block spam", "Family always rings"]);
+});
+
+test("swiping a card deletes it, and Undo puts it back", async ({ page }) => {
+  await dragBy(page, getCard(page, "Block spam"), { x: -170, y: 0 });
+  await expectFirstRules(page, ["Family always rings", "No hidden callers"]);
+
+  await pressButton(page, "Undo");
+
+  await expectFirstRules(page, ["Family always rings", "Block spam", "No hidden callers"]);
+});
+
+test("the list has no accessibility violations", async ({ page }) => {
+  await expect(getCard(page, "Driving")).toBeVisible();
+
+  await expectNoAccessibilityViolations(page);
+});
+
+test("the editor has no accessibility violations", async ({ page }) => {
+  await getCard(page, "Block spam").click();
+  await expect(page.getByText(/Would have/)).toBeVisible();
+
+  await expectNoAccessibilityViolations(page);
+});
