@@ -70,7 +70,7 @@ function createRuntimeHandler(...groups: string[][]): PermissionHandler {
   };
 }
 
-// expo-notifications also reports the app's notification switch, which is all that Android 10 to 12 has.
+// Android 10 to 12 have only the app's notification switch, which expo-notifications also reads.
 const notificationsHandler: PermissionHandler = {
   getStatus: async () => toStatus(await getPermissionsAsync()),
   request: async () => toStatus(await requestPermissionsAsync()),

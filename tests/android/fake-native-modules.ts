@@ -53,7 +53,7 @@ function createFileSystemModule(files: Map<string, string>) {
   };
 }
 
-/** The globals that React Native and Expo install before the bundle runs, on a phone that grants everything. */
+/** The globals that React Native and Expo install on a phone with every permission granted. */
 export function createNativeGlobals(storage: KeyValueStorage) {
   const files = new Map<string, string>();
   const waitForever = () => new Promise(() => {});

@@ -13,12 +13,10 @@ const DOCUMENT_URI = "content://downloads/document/7";
 
 function setPickedFile(content, size) {
   files.set(DOCUMENT_URI, content);
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: DOCUMENT_URI, name: "rules.json", size }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: DOCUMENT_URI, name: "rules.json", size }],
+  });
 }
 
 describe("pickFile", () => {

@@ -1,5 +1,5 @@
 import { performAndroidHapticsAsync } from "expo-haptics";
-import { AppState, Linking } from "react-native";
+import { AppState, BackHandler, Linking } from "react-native";
 
 import { haptics } from "@/lib/platform/haptics";
 import { ids } from "@/lib/platform/ids";
@@ -45,6 +45,16 @@ describe("lifecycle", () => {
     emitEvent();
 
     expect([eventName, listener.mock.calls.length]).toEqual(["focus", 1]);
+  });
+
+  it("keeps an intercepted back press from navigating", () => {
+    const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+    const listener = jest.fn();
+    lifecycle.interceptBackPress(listener);
+
+    const isHandled = addEventListener.mock.lastCall[1]();
+
+    expect([isHandled, listener.mock.calls.length]).toEqual([true, 1]);
   });
 
   it("removes its subscription on unsubscribe", () => {
