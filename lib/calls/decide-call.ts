@@ -1,5 +1,5 @@
 import type { CallNote } from "@/lib/history/types";
-import { addHidePrefix } from "@/lib/phone/hide-prefix";
+import { addHidePrefix, splitCallerIdPrefix } from "@/lib/phone/hide-prefix";
 import type { CallContext } from "@/lib/rules/engine/call-context";
 import { type Decision, UNCHANGED_DECISION } from "@/lib/rules/engine/decision";
 import { evaluateRules } from "@/lib/rules/engine/evaluate-rules";
@@ -38,7 +38,10 @@ const INCOMING_ACTIONS: Record<Decision["outcome"], IncomingResponse["action"]> 
 export function buildResponse({ context, configuration, decision }: DecidedCall): CallResponse {
   const { direction, dialString, homeRegion } = context.call;
   if (direction === "incoming") return { action: INCOMING_ACTIONS[decision.outcome] };
-  if (decision.outcome === "allowed") return { action: "proceed" };
+  if (decision.outcome === "allowed") {
+    const hasTypedPrefix = splitCallerIdPrefix(dialString, homeRegion).prefix !== null;
+    return hasTypedPrefix ? { action: "proceed", dialString } : { action: "proceed" };
+  }
   if (decision.outcome !== "modified") return { action: "cancel" };
 
   return {

@@ -29,7 +29,9 @@ export interface CallRequest {
 export type IncomingResponse = { action: "allow" | "silence" | "reject" | "block" };
 
 export type OutgoingResponse =
-  | { action: "proceed" | "cancel" }
+  | { action: "cancel" }
+  /** `dialString` keeps a prefix that the user typed, should the call have to be placed again. */
+  | { action: "proceed"; dialString?: string }
   /** A null `subscriptionId` keeps the SIM that the system selected. */
   | { action: "redirect"; dialString: string; subscriptionId: number | null };
 

@@ -51,7 +51,10 @@ export function createOutgoingSession(
       case "cancel":
         return { ...UNDIALED, status: "cancelled" };
       case "proceed":
-        return { ...placed, dialedNumber: wasPlacedAgain ? number : typedNumber };
+        return {
+          ...placed,
+          dialedNumber: wasPlacedAgain ? (response.dialString ?? number) : typedNumber,
+        };
       case "redirect": {
         const postDial = wasPlacedAgain ? "" : splitDialString(typedNumber).postDial;
         return {

@@ -58,6 +58,12 @@ describe("an outgoing question", () => {
     expect((await dial(CLIENT_A_NUMBER)).dialedNumber).toBe(CLIENT_A_NUMBER);
   });
 
+  it("keeps a typed prefix on the call that it places again", async () => {
+    const { dial } = await setUpPhone({ rules });
+
+    expect((await dial("#31#0612345678")).dialedNumber).toBe("#31#+31612345678");
+  });
+
   it("removes the prompt when it times out", async () => {
     const { phone, dial } = await setUpPhone({ rules });
 
