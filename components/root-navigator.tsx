@@ -5,8 +5,20 @@ import { useNotificationTaps } from "@/hooks/use-notification-taps";
 import { useSettingsStore } from "@/hooks/use-stores";
 import { useTrialReminders } from "@/hooks/use-trial-reminders";
 
-/** The first is where the user lands when onboarding ends. */
-const APP_ROUTE_NAMES = ["(tabs)", "purchase", "guide/index", "guide/[slug]"];
+/** Closed until onboarding ends. The user then lands on the first. */
+const APP_ROUTE_NAMES = [
+  "(tabs)",
+  "purchase",
+  "guide/index",
+  "guide/[slug]",
+  "rule/new",
+  "rule/[id]",
+  "call/[id]",
+  "test-call",
+  "spam-import",
+  "packs/index",
+  "packs/[id]",
+];
 
 /** These wait for onboarding, because they need the app's routes and the home country. */
 function OnboardedEffects() {

@@ -1,14 +1,26 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 
-import { Button, EmptyState, IconTile, Screen, StackHeader, Text } from "@/components/ui";
-import { findGuidePage } from "@/lib/guide/catalog";
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconTile,
+  Screen,
+  SectionLabel,
+  StackHeader,
+  Text,
+} from "@/components/ui";
+import { GUIDE_PAGES } from "@/lib/guide/catalog";
 
+import { PageRow } from "./page-row";
 import { SectionCard } from "./section-card";
 
 export function GuideArticle({ slug }: { slug: string }) {
   const router = useRouter();
-  const page = findGuidePage(slug);
+  const pageIndex = GUIDE_PAGES.findIndex((page) => page.slug === slug);
+  const page = GUIDE_PAGES[pageIndex];
+  const nextPage = GUIDE_PAGES[pageIndex + 1];
 
   if (!page) {
     return (
@@ -33,6 +45,14 @@ export function GuideArticle({ slug }: { slug: string }) {
       {page.sections.map((section) => (
         <SectionCard key={section.heading} section={section} />
       ))}
+      {nextPage && (
+        <>
+          <SectionLabel>Read next</SectionLabel>
+          <Card>
+            <PageRow page={nextPage} />
+          </Card>
+        </>
+      )}
     </Screen>
   );
 }

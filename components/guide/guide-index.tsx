@@ -1,26 +1,17 @@
-import { useRouter } from "expo-router";
 import { Fragment } from "react";
 
-import { GroupedCard, ListRow, SectionLabel } from "@/components/ui";
+import { GroupedCard, SectionLabel } from "@/components/ui";
 import { GUIDE_GROUPS } from "@/lib/guide/catalog";
 
-export function GuideIndex() {
-  const router = useRouter();
+import { PageRow } from "./page-row";
 
-  return GUIDE_GROUPS.map((group) => (
-    <Fragment key={group.title}>
-      <SectionLabel>{group.title}</SectionLabel>
+export function GuideIndex() {
+  return GUIDE_GROUPS.map(({ title, pages }) => (
+    <Fragment key={title}>
+      <SectionLabel>{title}</SectionLabel>
       <GroupedCard>
-        {Object.entries(group.pages).map(([slug, { title, summary, icon, tone }]) => (
-          <ListRow
-            key={slug}
-            chevron
-            icon={icon}
-            tone={tone}
-            title={title}
-            subtitle={summary}
-            onPress={() => router.push(`/guide/${slug}`)}
-          />
+        {pages.map((page) => (
+          <PageRow key={page.slug} page={page} />
         ))}
       </GroupedCard>
     </Fragment>

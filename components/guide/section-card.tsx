@@ -5,7 +5,7 @@ import type { GuideSection } from "@/lib/guide/types";
 
 import { SectionControl } from "./section-control";
 
-const BODY_CLASSES = "text-[15px] leading-[22px]";
+const BODY_CLASSES = "text-[15px] leading-[22px] text-foreground/80";
 
 function NumberedStep({ number, text }: { number: number; text: string }) {
   return (
@@ -38,7 +38,7 @@ export function SectionCard({ section }: { section: GuideSection }) {
         <NumberedStep key={step} number={index + 1} text={step} />
       ))}
       {paragraphs?.map((paragraph) => (
-        <Text key={paragraph} color="muted" className={BODY_CLASSES}>
+        <Text key={paragraph} className={BODY_CLASSES}>
           {paragraph}
         </Text>
       ))}

@@ -24,9 +24,9 @@ export const PERMISSION_STEP_TEXTS: Record<PermissionName, PermissionStepText> =
   callRedirection: {
     title: "Decide how you call out",
     reason:
-      "Choose Ringrule as your call redirecting app, so rules can hide your number or pick a SIM as you dial.",
+      "Choose Ringrule as your call redirecting app, so rules can hide your number or pick a SIM.",
     assurance: { title: "Emergency calls are safe", subtitle: "No rule ever touches them" },
-    skipCost: "Outgoing rules won’t run, so they can’t hide your number",
+    skipCost: "No rule can hide your number or pick a SIM",
     buttonLabel: "Allow call redirection",
     settingsHint: "In Default apps, choose Ringrule as the call redirecting app.",
   },
@@ -42,7 +42,7 @@ export const PERMISSION_STEP_TEXTS: Record<PermissionName, PermissionStepText> =
   phone: {
     title: "Use the right SIM",
     reason:
-      "Phone access lets Ringrule see your SIMs, and place or end a call after a rule has asked you a question.",
+      "Phone access lets Ringrule see your SIMs, and place or end a call when a rule asks you first.",
     assurance: { title: "Only calls you dial", subtitle: "Ringrule never calls on its own" },
     skipCost: "SIM rules and questions won’t work, and a held call can’t go out",
     buttonLabel: "Allow phone access",
@@ -80,7 +80,7 @@ export const PERMISSION_STEP_TEXTS: Record<PermissionName, PermissionStepText> =
   notifications: {
     title: "Answer with one tap",
     reason:
-      "Ringrule uses notifications to ask your Yes/No questions, and to warn you when a rule stops working.",
+      "Notifications bring you your Yes/No questions, and a warning when a rule stops working.",
     assurance: { title: "Quiet by default", subtitle: "Blocked callers don’t disturb you" },
     skipCost: "Questions use their default answer, and you get no warnings",
     buttonLabel: "Allow notifications",

@@ -27,10 +27,7 @@ export function PermissionStep({ name, onNext, ...stepProps }: PermissionStepPro
 
   const isGranted = status === "granted" && !request.isPending;
   const footer = isGranted ? (
-    <>
-      <Banner tone="success" icon="check-circle" message="Allowed. You’re all set here." />
-      <Button label="Continue" onPress={onNext} />
-    </>
+    <Button label="Continue" onPress={onNext} />
   ) : (
     <>
       {status === "blocked" && (
@@ -57,7 +54,14 @@ export function PermissionStep({ name, onNext, ...stepProps }: PermissionStepPro
       <HeroHeading icon={PERMISSION_TILES[name].icon} title={texts.title} message={texts.reason} />
       <GroupedCard>
         <ListRow icon="lock" tone="success" {...texts.assurance} />
-        {!isGranted && (
+        {isGranted ? (
+          <ListRow
+            icon="check-circle"
+            tone="success"
+            title="Allowed"
+            subtitle="Nothing more to do here"
+          />
+        ) : (
           <ListRow icon="info" tone="neutral" title="If you skip" subtitle={texts.skipCost} />
         )}
       </GroupedCard>

@@ -42,7 +42,7 @@ export function OfferScreen() {
       />
       <FeatureList>
         <ListRow
-          icon="inventory"
+          icon="inventory-2"
           tone="success"
           title="All rule packs"
           subtitle="Ready-made and free to edit"

@@ -20,7 +20,7 @@ export function AboutSection() {
         />
         <ListRow
           chevron
-          icon="inventory"
+          icon="inventory-2"
           tone="success"
           title="Rule packs"
           subtitle="Ready-made rules and spam lists"

@@ -8,33 +8,23 @@ import { SPAM_LIST_PAGE } from "./pages/spam-list";
 import { BATTERY_PAGE, HIDDEN_CALLERS_PAGE, TEST_HIDE_PREFIX_PAGE } from "./pages/troubleshooting";
 import type { GuidePage } from "./types";
 
-/** Keyed by the slug in `/guide/[slug]`, which other screens link to. */
-export const GUIDE_GROUPS: readonly { title: string; pages: Record<string, GuidePage> }[] = [
+export const GUIDE_GROUPS: readonly { title: string; pages: readonly GuidePage[] }[] = [
   {
     title: "Basics",
-    pages: {
-      "getting-started": GETTING_STARTED_PAGE,
-      "how-rules-work": HOW_RULES_WORK_PAGE,
-      conditions: CONDITIONS_PAGE,
-      actions: ACTIONS_PAGE,
-      "spam-list": SPAM_LIST_PAGE,
-    },
+    pages: [
+      GETTING_STARTED_PAGE,
+      HOW_RULES_WORK_PAGE,
+      CONDITIONS_PAGE,
+      ACTIONS_PAGE,
+      SPAM_LIST_PAGE,
+    ],
   },
   {
     title: "Troubleshooting",
-    pages: {
-      roles: ROLES_PAGE,
-      permissions: PERMISSIONS_PAGE,
-      battery: BATTERY_PAGE,
-      "hidden-callers": HIDDEN_CALLERS_PAGE,
-      "test-hide-prefix": TEST_HIDE_PREFIX_PAGE,
-    },
+    pages: [ROLES_PAGE, PERMISSIONS_PAGE, BATTERY_PAGE, HIDDEN_CALLERS_PAGE, TEST_HIDE_PREFIX_PAGE],
   },
-  { title: "About Ringrule", pages: { trial: TRIAL_PAGE, privacy: PRIVACY_PAGE } },
+  { title: "About Ringrule", pages: [TRIAL_PAGE, PRIVACY_PAGE] },
 ];
 
-const PAGES_BY_SLUG = new Map(GUIDE_GROUPS.flatMap(({ pages }) => Object.entries(pages)));
-
-export function findGuidePage(slug: string): GuidePage | undefined {
-  return PAGES_BY_SLUG.get(slug);
-}
+/** In reading order. */
+export const GUIDE_PAGES = GUIDE_GROUPS.flatMap(({ pages }) => pages);

@@ -20,6 +20,8 @@ export interface GuideSection {
 }
 
 export interface GuidePage extends TileAppearance {
+  /** Other screens link to `/guide/[slug]`, so it must not change. */
+  slug: string;
   title: string;
   /** One line, for the Guide's index. */
   summary: string;

@@ -35,6 +35,7 @@ const ACTION_TEXTS: Record<ActionType, readonly string[]> = {
 };
 
 export const ACTIONS_PAGE: GuidePage = {
+  slug: "actions",
   title: "Actions",
   summary: "Everything a rule can do",
   icon: "bolt",

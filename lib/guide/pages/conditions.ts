@@ -15,7 +15,7 @@ const CONDITION_TEXTS: Record<ConditionType, readonly string[]> = {
   ],
   notInContacts: [
     "True when the number isn’t saved on this phone. That includes hidden callers.",
-    "Without contacts access it’s never true, so it can’t turn your friends into strangers.",
+    "Without contacts access it’s true only for hidden callers, so it can’t turn your friends into strangers.",
   ],
   inSpamList: ["True when the number matches a number or a range on your spam list."],
   numberMatches: [
@@ -68,6 +68,7 @@ const CONDITION_TEXTS: Record<ConditionType, readonly string[]> = {
 };
 
 export const CONDITIONS_PAGE: GuidePage = {
+  slug: "conditions",
   title: "Conditions",
   summary: "Everything a rule can check",
   icon: "filter-alt",

@@ -1,6 +1,7 @@
 import type { GuidePage } from "../types";
 
 export const GETTING_STARTED_PAGE: GuidePage = {
+  slug: "getting-started",
   title: "Getting started",
   summary: "Your first rule in two minutes",
   icon: "flag",

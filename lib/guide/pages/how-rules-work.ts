@@ -3,6 +3,7 @@ import { MAX_CONDITIONS_PER_RULE, MAX_QUESTION_LENGTH, MAX_RULE_COUNT } from "@/
 import type { GuidePage } from "../types";
 
 export const HOW_RULES_WORK_PAGE: GuidePage = {
+  slug: "how-rules-work",
   title: "How rules work",
   summary: "Order, conflicts and safety nets",
   icon: "rule",

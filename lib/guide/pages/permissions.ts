@@ -3,6 +3,7 @@ import { PERMISSION_NAMES } from "@/lib/services/permissions";
 import type { GuidePage } from "../types";
 
 export const ROLES_PAGE: GuidePage = {
+  slug: "roles",
   title: "Rules don’t run",
   summary: "Call screening and call redirection",
   icon: "phone-callback",
@@ -44,6 +45,7 @@ export const ROLES_PAGE: GuidePage = {
 };
 
 export const PERMISSIONS_PAGE: GuidePage = {
+  slug: "permissions",
   title: "Permissions",
   summary: "What each one is for",
   icon: "verified-user",

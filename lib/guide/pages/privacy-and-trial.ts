@@ -3,6 +3,7 @@ import { TRIAL_DAYS } from "@/constants/limits";
 import type { GuidePage } from "../types";
 
 export const TRIAL_PAGE: GuidePage = {
+  slug: "trial",
   title: "Trial and unlock",
   summary: `${TRIAL_DAYS} days free, then pay once`,
   icon: "lock-open",
@@ -33,6 +34,7 @@ export const TRIAL_PAGE: GuidePage = {
 };
 
 export const PRIVACY_PAGE: GuidePage = {
+  slug: "privacy",
   title: "Privacy and your data",
   summary: "What stays on your phone",
   icon: "lock",

@@ -9,6 +9,7 @@ import { formatCount } from "@/lib/text";
 import type { GuidePage } from "../types";
 
 export const SPAM_LIST_PAGE: GuidePage = {
+  slug: "spam-list",
   title: "The spam list",
   summary: "Numbers, ranges and imports",
   icon: "block",

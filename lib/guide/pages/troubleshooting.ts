@@ -1,6 +1,7 @@
 import type { GuidePage } from "../types";
 
 export const BATTERY_PAGE: GuidePage = {
+  slug: "battery",
   title: "Battery savers",
   summary: "When rules work only sometimes",
   icon: "battery-alert",
@@ -33,6 +34,7 @@ export const BATTERY_PAGE: GuidePage = {
 };
 
 export const HIDDEN_CALLERS_PAGE: GuidePage = {
+  slug: "hidden-callers",
   title: "Hidden callers",
   summary: "Stopping calls without a number",
   icon: "no-accounts",
@@ -64,6 +66,7 @@ export const HIDDEN_CALLERS_PAGE: GuidePage = {
 };
 
 export const TEST_HIDE_PREFIX_PAGE: GuidePage = {
+  slug: "test-hide-prefix",
   title: "Test hiding your number",
   summary: "Check the prefix with your carrier",
   icon: "visibility-off",
