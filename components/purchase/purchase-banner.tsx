@@ -39,7 +39,7 @@ export function PurchaseBanner() {
         <Banner
           tone="warning"
           icon="cloud-off"
-          message="The store isn’t available. You can unlock with a code instead."
+          message="The store isn’t available. Use an unlock code."
           actionLabel="Get a code"
           onAction={() => links.openUrl(unlockUrl).catch(showError)}
         />

@@ -15,7 +15,7 @@ export const HOW_RULES_WORK_PAGE: GuidePage = {
       heading: "From top to bottom",
       paragraphs: [
         "On each call, the rules that are switched on for that direction run in order. Drag a rule to move it.",
-        "A rule matches when all of its conditions are true, or any of them, as you choose. Then its actions run and the next rule gets its turn, unless the rule is set to stop after a match. That starts off, so that a SIM rule can’t cut off a rule that hides your number.",
+        "A rule matches when all of its conditions are true, or any of them, as you choose. Then its actions run and the next rule gets its turn, unless “Stop after this rule” is on. That starts off, so that a SIM rule can’t cut off a rule that hides your number.",
         "A new rule goes last. An incoming Allow rule, and a SIM rule for contacts or groups, go first.",
       ],
     },

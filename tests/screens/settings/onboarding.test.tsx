@@ -32,7 +32,7 @@ it("ends on Rules with nothing granted when every step is skipped", async () => 
   const phone = await renderOnboarding();
 
   await pressControl("Get started");
-  for (const _ of PERMISSION_NAMES) await pressControl("Skip");
+  for (let stepIndex = 1; stepIndex < LAST_STEP_INDEX; stepIndex += 1) await pressControl("Skip");
   await pressControl("Start using Ringrule");
 
   expect(await screen.findByRole("heading", { name: "Rules" })).toBeOnTheScreen();
