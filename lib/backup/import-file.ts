@@ -39,9 +39,10 @@ const spamEntrySchema = z.object({
   pattern: z.string().max(MAX_PATTERN_INPUT_LENGTH).optional(),
   normalized: z.string(),
   note: z.string().max(MAX_NOTE_LENGTH).nullable().default(null),
-  hits: z.int().nonnegative().default(0),
-  lastHitAt: dateSchema.nullable().default(null),
-  createdAt: dateSchema.optional(),
+  // Statistics do not affect blocking, so an unreadable one is reset and its number is kept.
+  hits: z.int().nonnegative().catch(0),
+  lastHitAt: dateSchema.nullable().catch(null),
+  createdAt: dateSchema.optional().catch(undefined),
   ...packFields,
 });
 

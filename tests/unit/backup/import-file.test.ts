@@ -78,6 +78,14 @@ it("skips a spam entry whose meaning would depend on the home region", () => {
   expect(invalidLabels.spamEntries).toEqual(["0900*"]);
 });
 
+it("keeps a spam entry whose statistics are unreadable", () => {
+  const spamEntries = [{ normalized: "+1900*", hits: "n/a", createdAt: "yesterday" }];
+
+  expect(parseText(buildText({ spamEntries })).batch.spamEntries).toMatchObject([
+    { pattern: "+1900*", hits: 0, lastHitAt: null, createdAt: IMPORTED_AT },
+  ]);
+});
+
 it("skips a rule with millions of invalid conditions", () => {
   const rules = [{ ...exportFile.rules[0], conditions: Array(4_000_000).fill(0) }];
 
