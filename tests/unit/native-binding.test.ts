@@ -63,6 +63,10 @@ describe("the CallControl binding", () => {
     expect(indexByName(listBindingFunctions())).toEqual(indexByName(listKotlinFunctions()));
   });
 
+  it("declares the parameters of each Coroutine lambda, which is ambiguous otherwise", () => {
+    expect(readKotlin("CallControlModule.kt")).not.toMatch(/Coroutine \{(?![^\n{]*->)/);
+  });
+
   it("requires the module by its Kotlin name", () => {
     const [, moduleName] = /^ *Name\("(\w+)"\)/m.exec(readKotlin("CallControlModule.kt"));
 
