@@ -1,44 +1,11 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 
-import { CoveredContactsWarning } from "@/components/spam/covered-contacts-warning";
 import { Banner, BottomSheet, Button, LoadingState, Text } from "@/components/ui";
-import { useCoveredContacts } from "@/hooks/use-covered-contacts";
 import type { ImportFlow } from "@/hooks/use-import-flow";
-import { countItems, describeItems } from "@/lib/imports/describe-import";
-import type { ImportPlan } from "@/lib/imports/types";
+import { countItems } from "@/lib/imports/describe-import";
 
+import { ImportButton } from "./import-button";
 import { ImportSummary } from "./import-summary";
-
-const NO_PATTERNS: string[] = [];
-
-/** What the numbers that `plan` adds will do. */
-export function ImportWarnings({ plan }: { plan: ImportPlan }) {
-  const patterns = useMemo(
-    () => plan.additions.spamEntries.map(({ normalized }) => normalized),
-    [plan],
-  );
-  return plan.limitMessage === null && <CoveredContactsWarning patterns={patterns} />;
-}
-
-interface ImportButtonProps {
-  plan: ImportPlan;
-  isImporting: boolean;
-  onPress: () => void;
-}
-
-/** Waits until the contacts that the numbers cover have been named. */
-export function ImportButton({ plan, isImporting, onPress }: ImportButtonProps) {
-  const { isChecking } = useCoveredContacts(NO_PATTERNS);
-  return (
-    <Button
-      haptic
-      label={`Import ${describeItems(plan.additions)}`.trim()}
-      disabled={plan.limitMessage !== null}
-      loading={isImporting || (isChecking && plan.additions.spamEntries.length > 0)}
-      onPress={onPress}
-    />
-  );
-}
 
 interface ImportSheetProps {
   flow: ImportFlow;
@@ -50,12 +17,17 @@ interface ImportSheetProps {
   resultFooter?: ReactNode;
 }
 
-const TITLES = {
-  loading: "Import preview",
-  preview: "Import preview",
-  imported: "Imported",
-  failed: "Nothing was imported",
-};
+function getTitle(state: ImportFlow["state"]): string {
+  if (state.step === "loading") return "Import preview";
+  if (state.step === "failed") return "Nothing was imported";
+  const additionCount = countItems(state.plan.additions);
+  if (state.step === "preview")
+    return additionCount > 0 ? "Import preview" : "Nothing new to import";
+  // A pack of duplicates is imported too: it now depends on the stored items.
+  return additionCount + countItems(state.plan.duplicates) > 0
+    ? "Imported"
+    : "Nothing was imported";
+}
 
 function SheetFooter({ flow, retryLabel, onRetry, resultFooter }: ImportSheetProps) {
   const { state, closeSheet } = flow;
@@ -91,12 +63,11 @@ function SheetFooter({ flow, retryLabel, onRetry, resultFooter }: ImportSheetPro
 
 export function ImportSheet(props: ImportSheetProps) {
   const { state, sourceName, isSheetVisible, closeSheet } = props.flow;
-  const hasNothingNew = state.step === "preview" && countItems(state.plan.additions) === 0;
 
   return (
     <BottomSheet
       visible={isSheetVisible}
-      title={hasNothingNew ? "Nothing new to import" : TITLES[state.step]}
+      title={getTitle(state)}
       footer={<SheetFooter {...props} />}
       onClose={closeSheet}
     >
@@ -106,10 +77,7 @@ export function ImportSheet(props: ImportSheetProps) {
       {state.step === "loading" && <LoadingState label="Checking what’s new…" />}
       {state.step === "failed" && <Banner tone="danger" icon="error" message={state.message} />}
       {state.step === "preview" && (
-        <>
-          <ImportSummary plan={state.plan} invalidLabels={state.parsed.invalidLabels} />
-          <ImportWarnings plan={state.plan} />
-        </>
+        <ImportSummary plan={state.plan} invalidLabels={state.parsed.invalidLabels} />
       )}
       {state.step === "imported" && (
         <>

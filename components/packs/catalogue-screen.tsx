@@ -2,7 +2,6 @@ import { useRouter } from "expo-router";
 import { FlatList, View } from "react-native";
 
 import { Banner, ErrorState, Screen, StackHeader, Text } from "@/components/ui";
-import { LONG_LIST_PROPS } from "@/constants/lists";
 import { useImportedPacks, usePackResource } from "@/hooks/use-packs";
 import { summarizeUnlistedPack } from "@/lib/packs/imported-packs";
 import { CATALOGUE_RESOURCE } from "@/lib/packs/resources";
@@ -56,7 +55,6 @@ export function CatalogueScreen() {
     <Screen scrollable={false} header={<StackHeader title="Rule packs" />}>
       {hasList ? (
         <FlatList
-          {...LONG_LIST_PROPS}
           data={packs}
           contentContainerClassName="grow gap-2 px-4 pb-6 pt-3"
           ListHeaderComponent={header}

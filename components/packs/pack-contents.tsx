@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 
-import { ImportWarnings } from "@/components/imports/import-sheet";
-import { InvalidItemsBanner } from "@/components/imports/import-summary";
-import { Banner, Card, Chip, IconTile, ListRow, SectionLabel, Text } from "@/components/ui";
+import { ImportNotices } from "@/components/imports/import-notices";
+import { Card, Chip, IconTile, ListRow, SectionLabel, Text } from "@/components/ui";
 import { LONG_LIST_PROPS } from "@/constants/lists";
 import { getPackTile } from "@/constants/pack-appearance";
 import { mergeClassNames } from "@/lib/class-names";
@@ -15,6 +14,7 @@ import type {
 } from "@/lib/imports/types";
 import type { Pack } from "@/lib/packs/schema";
 import { formatPattern } from "@/lib/phone/format";
+import { findPatternRegionName } from "@/lib/phone/region-names";
 
 import { PackRuleRow } from "./pack-rule-row";
 
@@ -47,11 +47,7 @@ function PackHeader({ pack, parsed, plan, isImported, notice }: PackContentsProp
       <Text color="muted" className="px-1 pb-1">
         {pack.description}
       </Text>
-      {plan.limitMessage !== null && (
-        <Banner tone="danger" icon="error" message={plan.limitMessage} />
-      )}
-      <InvalidItemsBanner invalidLabels={parsed.invalidLabels} />
-      <ImportWarnings plan={plan} />
+      <ImportNotices plan={plan} invalidLabels={parsed.invalidLabels} />
     </View>
   );
 }
@@ -66,6 +62,7 @@ function PackItemRow({ item, isStored }: { item: PackItem; isStored: boolean }) 
     <ListRow
       className="min-h-12"
       title={formatPattern(item.normalized)}
+      value={isStored ? undefined : findPatternRegionName(item.normalized)}
       trailing={isStored && <Chip tone="success" icon="check" label="In your list" />}
     />
   );

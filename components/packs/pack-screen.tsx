@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { ImportButton } from "@/components/imports/import-sheet";
+import { ImportButton } from "@/components/imports/import-button";
 import { Screen, StackHeader } from "@/components/ui";
 import { useImportedPacks, usePackResource } from "@/hooks/use-packs";
 import { useSettingsStore } from "@/hooks/use-stores";
@@ -38,11 +38,7 @@ export function PackScreen({ packId }: { packId: string }) {
   const footer = (canImport || isImported) && (
     <>
       {canImport && (
-        <ImportButton
-          plan={preview.plan}
-          isImporting={false}
-          onPress={() => packImport.importPack(preview.pack)}
-        />
+        <ImportButton plan={preview.plan} onPress={() => packImport.importPack(preview.pack)} />
       )}
       {isImported && <RemovePackButton packId={packId} lists={lists} />}
     </>

@@ -1,7 +1,7 @@
 import { countries } from "countries-list";
 import { getCountries } from "libphonenumber-js/core";
 
-import { metadata } from "@/lib/phone/library";
+import { metadata, parsePartialNumber } from "@/lib/phone/library";
 import { getCallingCode, type RegionCode } from "@/lib/phone/region";
 
 export interface RegionListItem {
@@ -12,6 +12,12 @@ export interface RegionListItem {
 
 export function getRegionName(region: RegionCode): string {
   return countries[region].name;
+}
+
+/** Undefined when the normalized number or range could be in several regions, or in none. */
+export function findPatternRegionName(normalized: string): string | undefined {
+  const region = parsePartialNumber(normalized.replace("*", "")).getCountry();
+  return region && getRegionName(region);
 }
 
 /** Lists every region that has a numbering plan, sorted by name. */
