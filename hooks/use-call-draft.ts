@@ -1,39 +1,25 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
 
-import { createRuleDraft, createRuleDraftFromCall } from "@/lib/rules/draft-defaults";
+import type { CallEvent } from "@/lib/history/types";
+import { createRuleDraftFromCall } from "@/lib/rules/draft-defaults";
 import type { RuleDefinition } from "@/lib/rules/types";
-import type { CallDirection } from "@/lib/services/call-control";
 import { useServices } from "@/lib/services/context";
 import { getValueOrDefault } from "@/lib/services/reading";
 
-import { useHistoryStore, useSettingsStore } from "./use-stores";
+import { useSettingsStore } from "./use-stores";
 
-/**
- * The draft for a rule about the call `eventId`; undefined while loading. It is an empty draft for
- * `fallbackDirection` when the call is no longer in the history.
- */
-export function useCallDraft(
-  eventId: string,
-  fallbackDirection: CallDirection,
-): RuleDefinition | undefined {
+/** The draft of a rule about the other party of `event`; undefined during the contact lookup. */
+export function useCallDraft(event: CallEvent): RuleDefinition | undefined {
   const { contacts } = useServices();
   const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
-  const { events, status, isComplete, loadEvents } = useHistoryStore();
-  const event = events.find(({ id }) => id === eventId);
+  const { number } = event;
 
-  useEffect(() => {
-    void loadEvents();
-  }, [loadEvents]);
-
-  return useQuery({
-    queryKey: ["callDraft", eventId],
-    async queryFn() {
-      if (!event) return createRuleDraft(fallbackDirection);
-      const matches = event.number ? await contacts.findContactsByNumber(event.number) : undefined;
-      return createRuleDraftFromCall(event, getValueOrDefault(matches, [])[0], homeRegion);
-    },
-    enabled: event !== undefined || isComplete || status === "error",
+  const { data, isPending } = useQuery({
+    queryKey: ["contactsByNumber", number],
+    queryFn: () => (number === null ? null : contacts.findContactsByNumber(number)),
     gcTime: 0,
-  }).data;
+  });
+  if (isPending) return undefined;
+  const [contact] = getValueOrDefault(data ?? undefined, []);
+  return createRuleDraftFromCall(event, contact, homeRegion);
 }

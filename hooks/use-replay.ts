@@ -1,14 +1,14 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
 
 import { replayDraft, type ReplayResult } from "@/lib/preview/replay-draft";
 import { createRuleSchema } from "@/lib/rules/schema";
 import type { RuleDefinition } from "@/lib/rules/types";
 import { useServices } from "@/lib/services/context";
 
+import { useCallHistory } from "./use-call-history";
 import { useDebouncedValue } from "./use-debounced-value";
 import { DEVICE_QUERY_KEY } from "./use-device-queries";
-import { useHistoryStore, useRulesStore, useSettingsStore } from "./use-stores";
+import { useRulesStore, useSettingsStore } from "./use-stores";
 
 const REPLAY_DELAY_MS = 300;
 
@@ -20,11 +20,7 @@ export function useReplay(draft: RuleDefinition, ruleId: string | null): ReplayS
   const services = useServices();
   const rules = useRulesStore((state) => state.rules);
   const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
-  const { events, status: historyStatus, isComplete, loadEvents } = useHistoryStore();
-
-  useEffect(() => {
-    void loadEvents();
-  }, [loadEvents]);
+  const { events, status: historyStatus, isComplete } = useCallHistory();
 
   // The name decides no call, so editing it starts no new replay.
   const definition = { ...draft, name: "Draft" };

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactNode } from "react";
 
 import { Avatar, EmptyState, SelectableRow } from "@/components/ui";
 import { useContacts } from "@/hooks/use-device-queries";
@@ -15,7 +15,7 @@ interface ContactListProps {
   /** Called for any pressed row, selected or not. */
   onSelect: (contact: Contact) => void;
   /** Shown above the contacts, also when there are none. */
-  header?: ReactElement;
+  header?: ReactNode;
 }
 
 function getContactSearchText({ name, numbers }: Contact): string {

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { SelectableRow } from "@/components/ui";
 import type { RegionCode } from "@/lib/phone/region";
@@ -12,6 +12,8 @@ interface CountryListProps {
   selectedRegions: readonly RegionCode[];
   /** Called for any pressed row, selected or not. */
   onSelect: (region: RegionCode) => void;
+  /** Shown above the countries. */
+  header?: ReactNode;
 }
 
 function getCountrySearchText({ name, region, callingCode }: RegionListItem): string {
@@ -19,7 +21,7 @@ function getCountrySearchText({ name, region, callingCode }: RegionListItem): st
 }
 
 /** Every country, searchable by name and calling code. Put it in a `fullHeight` sheet. */
-export function CountryList({ role, selectedRegions, onSelect }: CountryListProps) {
+export function CountryList({ role, selectedRegions, onSelect, header }: CountryListProps) {
   const [countries] = useState(listRegions);
 
   return (
@@ -29,6 +31,7 @@ export function CountryList({ role, selectedRegions, onSelect }: CountryListProp
       getKey={({ region }) => region}
       getSearchText={getCountrySearchText}
       isSelected={({ region }) => selectedRegions.includes(region)}
+      header={header}
       renderItem={({ region, name, callingCode }) => (
         <SelectableRow
           role={role}

@@ -1,7 +1,8 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { EmptyState, SearchField } from "@/components/ui";
+import { LONG_LIST_PROPS } from "@/constants/lists";
 import { foldText } from "@/lib/text";
 
 interface SearchableListProps<Item> {
@@ -14,7 +15,7 @@ interface SearchableListProps<Item> {
   isSelected: (item: Item) => boolean;
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the rows, and is hidden during a search. */
-  header?: ReactElement;
+  header?: ReactNode;
 }
 
 /** A virtualized list below a search field. It fills its parent. */
@@ -49,14 +50,12 @@ export function SearchableList<Item>({
         onChangeText={setSearchText}
       />
       <FlatList
+        {...LONG_LIST_PROPS}
         data={[...matches.filter(isPinned), ...matches.filter((item) => !isPinned(item))]}
         keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}
-        initialNumToRender={12}
-        windowSize={7}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        ListHeaderComponent={words.length === 0 ? header : null}
+        ListHeaderComponent={<>{words.length === 0 && header}</>}
         ListEmptyComponent={
           <EmptyState
             icon="search-off"

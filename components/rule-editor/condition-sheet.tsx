@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { BottomSheet, Button, Card, ConfirmDialog, SwitchRow, Text } from "@/components/ui";
+import { BottomSheet, Button, ConfirmDialog, FieldError } from "@/components/ui";
 import { CONDITION_APPEARANCES } from "@/constants/rule-appearance";
 import { useSettingsStore } from "@/hooks/use-stores";
 import { createConditionDraft } from "@/lib/rules/draft-defaults";
@@ -9,8 +9,12 @@ import { validateCondition } from "@/lib/rules/draft-validation";
 import type { ConditionDefinition, ConditionType } from "@/lib/rules/types";
 import type { CallDirection } from "@/lib/services/call-control";
 
+import { ConditionFields } from "./condition-fields";
 import { ConditionTypeGrid } from "./condition-type-grid";
-import { ConditionPicker, hasPicker, hasVirtualizedPicker } from "./pickers/condition-picker";
+import { hasPicker, hasVirtualizedPicker } from "./pickers/condition-picker";
+
+/** Their errors appear beside their fields. A list can scroll away, so its error is in the footer. */
+const TEXT_PARAM_NAMES = ["pattern", "text", "keyword"];
 
 interface ConditionSheetProps {
   visible: boolean;
@@ -58,30 +62,20 @@ export function ConditionSheet({
     onClose();
   }
 
-  const appearance = draft && CONDITION_APPEARANCES[draft.type];
   const error = draft && showsError ? validateCondition(draft, homeRegion).error : null;
+  const isTextError = error !== null && TEXT_PARAM_NAMES.includes(error.paramName);
 
   return (
     <>
       <BottomSheet
         visible={visible}
-        title={appearance?.title ?? "Add condition"}
+        title={draft ? CONDITION_APPEARANCES[draft.type].title : "Add condition"}
         fullHeight={draft !== null && hasVirtualizedPicker(draft.type)}
         onClose={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}
         footer={
           draft && (
             <>
-              {/* "Not any call" could never match. */}
-              {(draft.type !== "anyCall" || draft.negate) && (
-                <Card>
-                  <SwitchRow
-                    title="NOT"
-                    subtitle="Match when this isn’t true"
-                    value={draft.negate}
-                    onValueChange={(negate) => changeDraft({ ...draft, negate })}
-                  />
-                </Card>
-              )}
+              <FieldError message={isTextError ? null : error?.message} />
               <View className="flex-row gap-2">
                 {initialCondition && (
                   <Button variant="danger" label="Remove" className="flex-1" onPress={onRemove} />
@@ -92,17 +86,15 @@ export function ConditionSheet({
           )
         }
       >
-        {!draft && <ConditionTypeGrid direction={direction} onSelect={selectType} />}
-        {draft && !hasVirtualizedPicker(draft.type) && (
-          <Text color="muted" className="px-1">
-            {appearance?.description}
-          </Text>
-        )}
-        {draft && (
-          <ConditionPicker
-            type={draft.type}
-            pickerProps={{ condition: draft, direction, error, onChange: changeDraft }}
+        {draft ? (
+          <ConditionFields
+            condition={draft}
+            direction={direction}
+            textError={isTextError ? error?.message : undefined}
+            onChange={changeDraft}
           />
+        ) : (
+          <ConditionTypeGrid direction={direction} onSelect={selectType} />
         )}
       </BottomSheet>
       <ConfirmDialog

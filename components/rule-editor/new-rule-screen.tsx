@@ -1,12 +1,14 @@
+import { CallEventGate } from "@/components/history/call-event-gate";
 import { LoadingState, Screen, StackHeader } from "@/components/ui";
 import { useCallDraft } from "@/hooks/use-call-draft";
+import type { CallEvent } from "@/lib/history/types";
 import { createRuleDraft } from "@/lib/rules/draft-defaults";
 import type { CallDirection } from "@/lib/services/call-control";
 
 import { RuleEditor } from "./rule-editor";
 
-function CallRuleEditor({ eventId, direction }: { eventId: string; direction: CallDirection }) {
-  const draft = useCallDraft(eventId, direction);
+function CallRuleEditor({ event }: { event: CallEvent }) {
+  const draft = useCallDraft(event);
   if (draft) return <RuleEditor initialValues={draft} />;
 
   return (
@@ -24,7 +26,9 @@ interface NewRuleScreenProps {
 
 export function NewRuleScreen({ direction = "incoming", eventId }: NewRuleScreenProps) {
   return eventId ? (
-    <CallRuleEditor eventId={eventId} direction={direction} />
+    <CallEventGate eventId={eventId} title="New rule">
+      {(event) => <CallRuleEditor event={event} />}
+    </CallEventGate>
   ) : (
     <RuleEditor initialValues={createRuleDraft(direction)} />
   );

@@ -2,7 +2,9 @@ import { useState } from "react";
 
 import { RuleSummary } from "@/components/rules/rule-summary";
 import { Banner, Button, ConfirmDialog, FieldError, Screen, StackHeader } from "@/components/ui";
+import { MAX_RULE_COUNT } from "@/constants/limits";
 import { useDeviceStatus } from "@/hooks/use-device-status";
+import { useRulesStore } from "@/hooks/use-stores";
 import { applyCurrentNames } from "@/lib/rules/targets";
 import type { Rule, RuleDefinition } from "@/lib/rules/types";
 import { getUserMessage } from "@/lib/user-error";
@@ -30,6 +32,7 @@ export function RuleEditor({ initialValues, storedRule, shouldEnable = false }: 
   const draft = applyCurrentNames(form.values, deviceStatus.targets);
   const save = useSaveRule(ruleId, shouldEnable);
   const exit = useEditorExit(form.isDirty && !save.isSuccess);
+  const isListFull = useRulesStore(({ rules }) => rules.length >= MAX_RULE_COUNT);
   const [isSuggestingTestCall, setIsSuggestingTestCall] = useState(false);
 
   function finishEditing(nextRoute?: string) {
@@ -51,13 +54,21 @@ export function RuleEditor({ initialValues, storedRule, shouldEnable = false }: 
         <StackHeader
           title={storedRule ? "Edit rule" : "New rule"}
           navigationIcon="close"
-          actions={<Button pill label="Save" loading={isSaving} onPress={() => submitRule()} />}
+          actions={
+            <Button
+              pill
+              label="Save"
+              loading={save.isPending}
+              disabled={save.isSuccess}
+              onPress={() => submitRule()}
+            />
+          }
         />
       }
       footer={
         <>
           <FieldError message={save.error && getUserMessage(save.error)} />
-          <FieldError message={form.isRefused ? "Not saved. Fix the errors above." : null} />
+          <FieldError message={form.submitError} />
           <RuleSummary rule={draft} numberOfLines={3} />
         </>
       }
@@ -66,6 +77,13 @@ export function RuleEditor({ initialValues, storedRule, shouldEnable = false }: 
         <Banner
           icon="fact-check"
           message="This rule was imported. Check that it names the right contacts, groups, calendars and SIMs, then save."
+        />
+      )}
+      {!storedRule && isListFull && !isSaving && (
+        <Banner
+          tone="warning"
+          icon="warning"
+          message={`You have ${MAX_RULE_COUNT} rules, the most that fit. Delete one before adding another.`}
         />
       )}
       <RuleFields form={form} draft={draft} />

@@ -8,6 +8,8 @@ import { createRuleSchema } from "@/lib/rules/schema";
 import type { RuleDefinition } from "@/lib/rules/types";
 import type { CallDirection } from "@/lib/services/call-control";
 
+const VALIDATED_FIELD_NAMES = ["name", "conditions", "actions"] as const;
+
 export function useRuleForm(initialValues: RuleDefinition) {
   const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
   const { control, formState, handleSubmit, setValue, trigger } = useForm<RuleDefinition>({
@@ -32,11 +34,17 @@ export function useRuleForm(initialValues: RuleDefinition) {
     if (values.actions.length > 0) void trigger("actions");
   }
 
+  const invalidFieldNames = VALIDATED_FIELD_NAMES.filter((name) => formState.errors[name]);
+
   return {
     control,
     values,
     isDirty: formState.isDirty,
-    isRefused: formState.isSubmitted && Object.keys(formState.errors).length > 0,
+    /** Names the invalid fields after a refused save, since they may be scrolled out of view. */
+    submitError:
+      formState.isSubmitted && invalidFieldNames.length > 0
+        ? `Not saved. Check the ${invalidFieldNames.join(" and ")}.`
+        : null,
     handleSubmit,
     changeDirection,
     stopSuggestingName: () => setIsNameTyped(true),

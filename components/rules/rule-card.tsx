@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { type AccessibilityActionEvent, Pressable, View } from "react-native";
 
 import { Banner, Card, Icon, IconTile, Switch, Text, Touchable } from "@/components/ui";
@@ -32,6 +32,8 @@ export const RuleCard = memo(function RuleCard({
   const { openRule, setRuleEnabled, deleteRule, moveRule } = useRuleCommands();
   const applyRemedy = useApplyRemedy();
   const { icon, tone } = getRuleTile(rule);
+  // The card moves with the pointer, so releasing a swipe must not count as a press.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   // What dragging and swiping do, for TalkBack and Switch Access.
   const accessibilityActions = [
@@ -53,14 +55,18 @@ export const RuleCard = memo(function RuleCard({
 
   return (
     <View className="px-4 pb-2">
-      <SwipeToDelete enabled={!isDragged} onDelete={() => deleteRule(rule)}>
+      <SwipeToDelete
+        enabled={!isDragged}
+        onSwipingChange={setIsSwiping}
+        onDelete={() => deleteRule(rule)}
+      >
         <Card className={isDragged ? "border-primary" : "border-border"}>
           <View className="flex-row items-center pr-2.5">
             <Touchable
               className="min-h-[68px] flex-1 flex-row items-center gap-2.5 py-3 pl-7 pr-2"
               accessibilityActions={accessibilityActions}
               onAccessibilityAction={runAccessibilityAction}
-              onPress={() => openRule(rule)}
+              onPress={() => !isSwiping && openRule(rule)}
               onLongPress={onDragStart}
             >
               <IconTile icon={icon} tone={rule.enabled ? tone : "neutral"} />
@@ -83,7 +89,7 @@ export const RuleCard = memo(function RuleCard({
             <Switch
               label={rule.name}
               value={rule.enabled}
-              onValueChange={(enabled) => setRuleEnabled(rule, enabled)}
+              onValueChange={(enabled) => !isSwiping && setRuleEnabled(rule, enabled)}
             />
           </View>
           {warningMessage !== undefined && (
@@ -93,7 +99,7 @@ export const RuleCard = memo(function RuleCard({
               icon="warning"
               message={warningMessage}
               actionLabel={warningRemedy ? (rule.needsReview ? "Review" : "Fix") : undefined}
-              onAction={fixWarning}
+              onAction={isSwiping ? undefined : fixWarning}
             />
           )}
         </Card>

@@ -5,6 +5,7 @@ import DraggableFlatList, {
   type RenderItemParams,
 } from "react-native-draggable-flatlist";
 
+import { LONG_LIST_PROPS } from "@/constants/lists";
 import { FLOATING_BUTTON_CLEARANCE } from "@/constants/theme";
 import { useDeviceStatus } from "@/hooks/use-device-status";
 import type { Rule } from "@/lib/rules/types";
@@ -61,14 +62,12 @@ export function RuleList({ direction, rules, header }: RuleListProps) {
 
   return (
     <DraggableFlatList
+      {...LONG_LIST_PROPS}
       {...scrollGestureProps}
       data={rules}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
       ListHeaderComponent={header}
-      initialNumToRender={9}
-      maxToRenderPerBatch={6}
-      windowSize={5}
       activationDistance={DRAG_START_DISTANCE}
       containerStyle={styles.fill}
       style={styles.fill}

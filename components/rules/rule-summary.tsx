@@ -1,6 +1,8 @@
 import { Text, type TextProps } from "@/components/ui";
 import { summarizeRule } from "@/lib/rules/summary";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 interface RuleSummaryProps extends TextProps {
   rule: Parameters<typeof summarizeRule>[0];
   /** Greys the keywords, for a rule that is switched off. */
@@ -20,7 +22,8 @@ export function RuleSummary({ rule, dimmed = false, ...props }: RuleSummaryProps
       {conditionText || "…"}{" "}
       <Text variant="keyword" color={keywordColor}>
         THEN
-      </Text>{" "}
+      </Text>
+      {NO_BREAK_SPACE}
       {actionText || "…"}
     </Text>
   );

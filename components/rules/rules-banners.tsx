@@ -2,8 +2,8 @@ import { useRouter } from "expo-router";
 
 import { Banner } from "@/components/ui";
 import { useCurrentTime } from "@/hooks/use-current-time";
-import { useLicenseStore, useSettingsStore, useStorageNoticesStore } from "@/hooks/use-stores";
-import { getLicenseStatus, getTrialDaysLeft } from "@/lib/license/status";
+import { useLicenseStatus } from "@/hooks/use-license-status";
+import { useSettingsStore, useStorageNoticesStore } from "@/hooks/use-stores";
 import type { CallDirection } from "@/lib/services/call-control";
 import { useServices } from "@/lib/services/context";
 import { isPaused } from "@/lib/settings/pause";
@@ -19,11 +19,10 @@ export function RulesBanners({ direction }: { direction: CallDirection }) {
   const { locale } = useServices();
   const { resumeRules } = usePause();
   const { notices, dismissNotice } = useStorageNoticesStore();
-  const { pause, firstRunAt } = useSettingsStore((state) => state.settings);
-  const license = useLicenseStore((state) => state.license);
+  const pause = useSettingsStore(({ settings }) => settings.pause);
+  const { status: licenseStatus, trialDaysLeft } = useLicenseStatus();
   const epochMs = useCurrentTime();
 
-  const licenseStatus = getLicenseStatus(license, firstRunAt, epochMs);
   const showsPause =
     direction === "incoming" && licenseStatus !== "expired" && isPaused({ pause }, epochMs);
   const openPurchase = () => router.navigate("/purchase");
@@ -62,7 +61,7 @@ export function RulesBanners({ direction }: { direction: CallDirection }) {
       {licenseStatus === "trial" && (
         <Banner
           icon="schedule"
-          message={`${formatCount(getTrialDaysLeft(firstRunAt, epochMs), "day")} left in your trial`}
+          message={`${formatCount(trialDaysLeft, "day")} left in your trial`}
           actionLabel="Unlock"
           onAction={openPurchase}
         />

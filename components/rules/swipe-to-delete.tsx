@@ -8,13 +8,13 @@ import { Icon } from "@/components/ui";
 import { mergeClassNames } from "@/lib/class-names";
 
 const DELETE_DISTANCE = 120;
-/** Above the list's own activation distance, so that a slanted scroll or drag is not a swipe. */
-const SWIPE_START_DISTANCE = 20;
 
 interface SwipeToDeleteProps {
   enabled: boolean;
   /** Resolves with false when the row stays, which slides it back. */
   onDelete: () => Promise<boolean>;
+  /** True from the start of a swipe until the row has slid back. */
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
@@ -34,7 +34,12 @@ function DeleteBackground({ className }: { className: string }) {
 const renderLeftBackground = () => <DeleteBackground className="items-start" />;
 const renderRightBackground = () => <DeleteBackground className="items-end" />;
 
-export function SwipeToDelete({ enabled, onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({
+  enabled,
+  onDelete,
+  onSwipingChange,
+  children,
+}: SwipeToDeleteProps) {
   const swipeable = useRef<SwipeableMethods>(null);
 
   async function deleteRow() {
@@ -47,10 +52,10 @@ export function SwipeToDelete({ enabled, onDelete, children }: SwipeToDeleteProp
       enabled={enabled}
       leftThreshold={DELETE_DISTANCE}
       rightThreshold={DELETE_DISTANCE}
-      dragOffsetFromLeftEdge={SWIPE_START_DISTANCE}
-      dragOffsetFromRightEdge={SWIPE_START_DISTANCE}
       renderLeftActions={renderLeftBackground}
       renderRightActions={renderRightBackground}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableOpen={() => void deleteRow()}
     >
       {children}

@@ -52,6 +52,15 @@ test("swiping a card deletes it, and Undo puts it back", async ({ page }) => {
   await expectFirstRules(page, ["Family always rings", "Block spam", "No hidden callers"]);
 });
 
+test("a short swipe neither deletes nor opens the rule", async ({ page }) => {
+  await dragBy(page, getCard(page, "Block spam"), { x: -60, y: 0 });
+
+  // The card takes presses again once it has slid back.
+  await expect(async () => {
+    await page.getByRole("switch", { name: "Block spam" }).uncheck({ timeout: 1000 });
+  }).toPass({ timeout: 10_000 });
+});
+
 test("the list has no accessibility violations", async ({ page }) => {
   await expect(getCard(page, "Driving")).toBeVisible();
 

@@ -116,6 +116,15 @@ describe("conditions", () => {
     expect(screen.getByText("At least 3 digits before *")).toBeOnTheScreen();
   });
 
+  it("refuses an empty selection, also while the picker lacks its permission", async () => {
+    await openEditor({ permissions: buildPermissions(["contacts"]) });
+    await openConditionPicker("Group");
+
+    await pressButton("Done");
+
+    expect(screen.getByText("Choose at least one group")).toBeOnTheScreen();
+  });
+
   it("asks before closing a picker with typed text", async () => {
     await openEditor();
     await openConditionPicker("Ask me");

@@ -213,6 +213,18 @@ describe("starting from a call", () => {
   });
 });
 
+it("shows the Rules tab after saving a rule that was started from History", async () => {
+  await renderApp({ route: "/history", seed: recordCalls({ number: null }) });
+  await pressButton(/Hidden/);
+  await pressButton("Create rule from this call");
+  await addAction("Reject");
+
+  await pressButton("Save");
+
+  expect(screen).toHavePathname("/");
+  expect(router.canDismiss()).toBe(false);
+});
+
 describe("feedback on the draft", () => {
   const seed = recordCalls(
     { number: "+31612345678" },

@@ -1,11 +1,4 @@
-import {
-  EmptyState,
-  FieldError,
-  GroupedCard,
-  type IconName,
-  SelectableRow,
-  Text,
-} from "@/components/ui";
+import { EmptyState, GroupedCard, type IconName, SelectableRow, Text } from "@/components/ui";
 
 import { type Choice, listUnlistedChoices, type Selection, toggleChoice } from "./selection";
 
@@ -40,7 +33,6 @@ interface ChoiceListProps {
   /** Why a selected id is not among `choices`, such as "Deleted". */
   unlistedReason: string;
   emptyState: { icon: IconName; title: string; message: string };
-  error?: string;
   onChange: (selection: Selection) => void;
 }
 
@@ -50,38 +42,33 @@ export function ChoiceList({
   selection,
   unlistedReason,
   emptyState,
-  error,
   onChange,
 }: ChoiceListProps) {
   const unlistedChoices = listUnlistedChoices(selection, choices);
 
+  if (choices.length + unlistedChoices.length === 0)
+    return <EmptyState tone="neutral" {...emptyState} />;
+
   return (
-    <>
-      {choices.length + unlistedChoices.length === 0 ? (
-        <EmptyState tone="neutral" {...emptyState} />
-      ) : (
-        <GroupedCard>
-          {unlistedChoices.map((choice) => (
-            <UnlistedChoiceRow
-              key={choice.id}
-              name={choice.name}
-              reason={unlistedReason}
-              onRemove={() => onChange(toggleChoice(selection, choice))}
-            />
-          ))}
-          {choices.map((choice) => (
-            <SelectableRow
-              key={choice.id}
-              role="checkbox"
-              title={choice.name}
-              subtitle={choice.subtitle}
-              selected={selection.ids.includes(choice.id)}
-              onPress={() => onChange(toggleChoice(selection, choice))}
-            />
-          ))}
-        </GroupedCard>
-      )}
-      <FieldError message={error} />
-    </>
+    <GroupedCard>
+      {unlistedChoices.map((choice) => (
+        <UnlistedChoiceRow
+          key={choice.id}
+          name={choice.name}
+          reason={unlistedReason}
+          onRemove={() => onChange(toggleChoice(selection, choice))}
+        />
+      ))}
+      {choices.map((choice) => (
+        <SelectableRow
+          key={choice.id}
+          role="checkbox"
+          title={choice.name}
+          subtitle={choice.subtitle}
+          selected={selection.ids.includes(choice.id)}
+          onPress={() => onChange(toggleChoice(selection, choice))}
+        />
+      ))}
+    </GroupedCard>
   );
 }

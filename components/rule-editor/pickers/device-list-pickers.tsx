@@ -6,7 +6,7 @@ import { formatCount } from "@/lib/text";
 import { ChoiceList } from "./choice-list";
 import type { PickerProps } from "./types";
 
-export function GroupPicker({ condition, error, onChange }: PickerProps<"inGroup">) {
+export function GroupPicker({ condition, onChange }: PickerProps<"inGroup">) {
   return (
     <ReadingGate query={useContactGroups()} permission="contacts">
       {(groups) => (
@@ -22,7 +22,6 @@ export function GroupPicker({ condition, error, onChange }: PickerProps<"inGroup
             title: "No groups yet",
             message: "Create a group or label in your Contacts app, then come back.",
           }}
-          error={error?.message}
           onChange={({ ids, displayNames }) =>
             onChange({ ...condition, params: { groupIds: ids }, displayNames })
           }
@@ -32,7 +31,7 @@ export function GroupPicker({ condition, error, onChange }: PickerProps<"inGroup
   );
 }
 
-export function CalendarPicker({ condition, error, onChange }: PickerProps<"calendarBusy">) {
+export function CalendarPicker({ condition, textError, onChange }: PickerProps<"calendarBusy">) {
   const { params } = condition;
 
   return (
@@ -48,7 +47,6 @@ export function CalendarPicker({ condition, error, onChange }: PickerProps<"cale
               title: "No calendars yet",
               message: "Add an account in your Calendar app, then come back.",
             }}
-            error={error?.paramName === "calendarIds" ? error.message : undefined}
             onChange={({ ids, displayNames }) =>
               onChange({ ...condition, params: { ...params, calendarIds: ids }, displayNames })
             }
@@ -57,7 +55,7 @@ export function CalendarPicker({ condition, error, onChange }: PickerProps<"cale
             label="Keyword (optional)"
             hint="Only events with this in their title count."
             value={params.keyword ?? ""}
-            error={error?.paramName === "keyword" ? error.message : undefined}
+            error={textError}
             onChangeText={(keyword) => onChange({ ...condition, params: { ...params, keyword } })}
           />
         </>
@@ -66,7 +64,7 @@ export function CalendarPicker({ condition, error, onChange }: PickerProps<"cale
   );
 }
 
-export function BluetoothPicker({ condition, error, onChange }: PickerProps<"bluetoothConnected">) {
+export function BluetoothPicker({ condition, onChange }: PickerProps<"bluetoothConnected">) {
   const { params } = condition;
 
   return (
@@ -81,7 +79,6 @@ export function BluetoothPicker({ condition, error, onChange }: PickerProps<"blu
             title: "No paired devices",
             message: "Switch Bluetooth on and pair your car or headset, then come back.",
           }}
-          error={error?.message}
           onChange={({ ids, displayNames }) =>
             onChange({ ...condition, params: { deviceAddresses: ids }, displayNames })
           }

@@ -1,9 +1,8 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { ContactList } from "@/components/pickers/contact-list";
 import { CountryList } from "@/components/pickers/country-list";
-import { FieldError, LoadingState } from "@/components/ui";
+import { LoadingState } from "@/components/ui";
 import { useContacts, useResolvedContactIds } from "@/hooks/use-device-queries";
 import { getValueOrDefault } from "@/lib/services/reading";
 
@@ -31,15 +30,7 @@ function resolveSelection(
   };
 }
 
-function ListError({ message }: { message: string | undefined }) {
-  return (
-    <View className="px-4">
-      <FieldError message={message} />
-    </View>
-  );
-}
-
-export function ContactPicker({ condition, error, onChange }: PickerProps<"contactIs">) {
+export function ContactPicker({ condition, listHeader, onChange }: PickerProps<"contactIs">) {
   const [storedIds] = useState(condition.params.contactIds);
   const resolvedIdsQuery = useResolvedContactIds(storedIds);
   const contacts = getValueOrDefault(useContacts().data, []);
@@ -63,31 +54,31 @@ export function ContactPicker({ condition, error, onChange }: PickerProps<"conta
   ));
 
   return (
-    <>
-      <ContactList
-        role="checkbox"
-        selectedIds={selection.ids}
-        header={<>{unlistedRows}</>}
-        onSelect={toggleContact}
-      />
-      <ListError message={error?.message} />
-    </>
+    <ContactList
+      role="checkbox"
+      selectedIds={selection.ids}
+      header={
+        <>
+          {listHeader}
+          {unlistedRows}
+        </>
+      }
+      onSelect={toggleContact}
+    />
   );
 }
 
-export function RegionPicker({ condition, error, onChange }: PickerProps<"regionIs">) {
+export function RegionPicker({ condition, listHeader, onChange }: PickerProps<"regionIs">) {
   const { regionCodes } = condition.params;
 
   return (
-    <>
-      <CountryList
-        role="checkbox"
-        selectedRegions={regionCodes}
-        onSelect={(region) =>
-          onChange({ ...condition, params: { regionCodes: toggleItem(regionCodes, region) } })
-        }
-      />
-      <ListError message={error?.message} />
-    </>
+    <CountryList
+      role="checkbox"
+      selectedRegions={regionCodes}
+      header={listHeader}
+      onSelect={(region) =>
+        onChange({ ...condition, params: { regionCodes: toggleItem(regionCodes, region) } })
+      }
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { ReadingGate } from "@/components/pickers/reading-gate";
-import { Banner, EmptyState, FieldError, GroupedCard, SelectableRow } from "@/components/ui";
+import { Banner, EmptyState, GroupedCard, SelectableRow } from "@/components/ui";
 import { useSims } from "@/hooks/use-device-queries";
 import { formatSimName } from "@/lib/rules/condition-labels";
 import { NO_SUBSCRIPTION_ID } from "@/lib/rules/draft-defaults";
@@ -71,7 +71,7 @@ export function SimList({ selection, onSelect }: SimListProps) {
   );
 }
 
-export function SimPicker({ condition, direction, error, onChange }: PickerProps<"simIs">) {
+export function SimPicker({ condition, direction, onChange }: PickerProps<"simIs">) {
   const { canDetectRingingSim } = useServices().sims.getCapabilities();
 
   return (
@@ -83,7 +83,6 @@ export function SimPicker({ condition, direction, error, onChange }: PickerProps
         selection={condition}
         onSelect={(selection) => onChange({ ...condition, ...selection })}
       />
-      <FieldError message={error?.message} />
     </>
   );
 }

@@ -10,7 +10,7 @@ const ANSWER_OPTIONS = [
   { value: false, label: "No" },
 ];
 
-export function PatternPicker({ condition, error, onChange }: PickerProps<"numberMatches">) {
+export function PatternPicker({ condition, textError, onChange }: PickerProps<"numberMatches">) {
   const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
   const result = parsePattern(condition.params.pattern, homeRegion);
 
@@ -25,13 +25,18 @@ export function PatternPicker({ condition, error, onChange }: PickerProps<"numbe
           : "End with * to match a range, like +1900*"
       }
       value={condition.params.pattern}
-      error={error?.message}
+      error={textError}
       onChangeText={(pattern) => onChange({ ...condition, params: { pattern } })}
     />
   );
 }
 
-export function QuestionPicker({ condition, direction, error, onChange }: PickerProps<"question">) {
+export function QuestionPicker({
+  condition,
+  direction,
+  textError,
+  onChange,
+}: PickerProps<"question">) {
   const { params } = condition;
 
   return (
@@ -42,7 +47,7 @@ export function QuestionPicker({ condition, direction, error, onChange }: Picker
         placeholder={direction === "outgoing" ? "Hide your number?" : "Reject this call?"}
         hint="It appears as a notification with Yes and No."
         value={params.text}
-        error={error?.message}
+        error={textError}
         onChangeText={(text) => onChange({ ...condition, params: { ...params, text } })}
       />
       <SectionLabel>If you don’t answer in 10 seconds</SectionLabel>

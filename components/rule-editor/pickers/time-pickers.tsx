@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
-import { FieldError, FilterPill, GroupedCard, ListRow, SectionLabel } from "@/components/ui";
+import { FilterPill, GroupedCard, ListRow, SectionLabel, Text, Touchable } from "@/components/ui";
+import { mergeClassNames } from "@/lib/class-names";
 import { WEEKDAY_NAMES } from "@/lib/rules/condition-labels";
 import { useServices } from "@/lib/services/context";
 import { formatCount } from "@/lib/text";
@@ -11,7 +12,33 @@ import type { PickerProps } from "./types";
 const WINDOW_MINUTE_OPTIONS = [2, 5, 10, 15, 30, 60];
 const WINDOW_DAY_OPTIONS = [1, 3, 7, 14, 30];
 
-export function TimeWindowPicker({ condition, error, onChange }: PickerProps<"timeWindow">) {
+/** Above this scale, a day's name no longer fits a seventh of a 320 dp screen. */
+const MAX_DAY_LABEL_SCALE = 1.3;
+
+function DayToggle(props: { label: string; selected: boolean; onPress: () => void }) {
+  return (
+    <Touchable
+      haptic
+      role="checkbox"
+      aria-checked={props.selected}
+      className={mergeClassNames(
+        "min-h-12 flex-1 items-center justify-center rounded-xl border",
+        props.selected ? "border-primary bg-primary" : "border-border bg-surface",
+      )}
+      onPress={props.onPress}
+    >
+      <Text
+        variant="chip"
+        color={props.selected ? "on-primary" : "muted"}
+        maxFontSizeMultiplier={MAX_DAY_LABEL_SCALE}
+      >
+        {props.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TimeWindowPicker({ condition, onChange }: PickerProps<"timeWindow">) {
   const { timePicker } = useServices();
   const { params } = condition;
 
@@ -43,9 +70,9 @@ export function TimeWindowPicker({ condition, error, onChange }: PickerProps<"ti
         />
       </GroupedCard>
       <SectionLabel>Starting on</SectionLabel>
-      <View className="flex-row flex-wrap gap-x-1.5">
+      <View className="flex-row gap-1">
         {WEEKDAY_NAMES.map((name, index) => (
-          <FilterPill
+          <DayToggle
             key={name}
             label={name}
             selected={params.daysOfWeek.includes(index + 1)}
@@ -53,7 +80,6 @@ export function TimeWindowPicker({ condition, error, onChange }: PickerProps<"ti
           />
         ))}
       </View>
-      <FieldError message={error?.message} />
     </>
   );
 }

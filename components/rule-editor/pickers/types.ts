@@ -1,4 +1,5 @@
-import type { ConditionError } from "@/lib/rules/draft-validation";
+import type { ReactNode } from "react";
+
 import type { ConditionDefinition, ConditionOfType, ConditionType } from "@/lib/rules/types";
 import type { CallDirection } from "@/lib/services/call-control";
 
@@ -7,7 +8,9 @@ export type ConditionByType = { [Type in ConditionType]: ConditionOfType<Type> }
 export interface PickerProps<Type extends ConditionType> {
   condition: ConditionByType[Type];
   direction: CallDirection;
-  /** Null until the user has tried to confirm the condition. */
-  error: ConditionError | null;
+  /** The error of the picker's text field. The sheet shows a list's error above its buttons. */
+  textError: string | undefined;
+  /** A virtualized picker shows this above its rows. */
+  listHeader: ReactNode;
   onChange: (condition: ConditionDefinition) => void;
 }

@@ -38,7 +38,7 @@ function LocationBanner({ cause }: { cause: UnavailableCause }) {
 }
 
 /** Android lists no saved networks, so this offers the current one, those in rules, and a field. */
-export function WifiPicker({ condition, error, onChange }: PickerProps<"wifiConnected">) {
+export function WifiPicker({ condition, onChange }: PickerProps<"wifiConnected">) {
   const ssidReading = useConnectedSsid().data;
   const rules = useRulesStore((state) => state.rules);
   const [tickedSsids, setTickedSsids] = useState(condition.params.ssids);
@@ -84,7 +84,6 @@ export function WifiPicker({ condition, error, onChange }: PickerProps<"wifiConn
         autoCapitalize="none"
         autoCorrect={false}
         value={typedText}
-        error={error?.message}
         trailing={
           typedText.trim() !== "" && (
             <IconButton icon="add" label="Add network" onPress={addTypedSsid} />
