@@ -8,6 +8,8 @@ import { Icon } from "@/components/ui";
 import { mergeClassNames } from "@/lib/class-names";
 
 const DELETE_DISTANCE = 120;
+/** Stiffer than the default, because the row is deleted only once the spring has settled. */
+const SPRING_OPTIONS = { mass: 1, stiffness: 1500 };
 
 interface SwipeToDeleteProps {
   enabled: boolean;
@@ -50,6 +52,7 @@ export function SwipeToDelete({
     <ReanimatedSwipeable
       ref={swipeable}
       enabled={enabled}
+      animationOptions={SPRING_OPTIONS}
       leftThreshold={DELETE_DISTANCE}
       rightThreshold={DELETE_DISTANCE}
       renderLeftActions={renderLeftBackground}

@@ -9,6 +9,7 @@ import {
   StackHeader,
   Text,
 } from "@/components/ui";
+import { DIRECTION_OPTIONS } from "@/constants/directions";
 import { useSims } from "@/hooks/use-device-queries";
 import { useRulesStore } from "@/hooks/use-stores";
 import type { CallEvent } from "@/lib/history/types";
@@ -27,11 +28,6 @@ import { CircumstancePills } from "./circumstance-pills";
 import { MissingRoleBanner } from "./missing-role-banner";
 import { NumberField } from "./number-field";
 import { TestResult } from "./test-result";
-
-const DIRECTION_OPTIONS = [
-  { value: "incoming", label: "Incoming" },
-  { value: "outgoing", label: "Outgoing" },
-] as const;
 
 interface TestCallScreenProps {
   direction: CallDirection;

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from "@/lib/event-loop";
 import type { CallEvent, CallOutcome } from "@/lib/history/types";
 import type { CallContext } from "@/lib/rules/engine/call-context";
 import type { Decision } from "@/lib/rules/engine/decision";
@@ -10,6 +11,8 @@ import { insertDraft } from "./draft";
 import { createReplayContexts, isReplayable, type ReplaySource } from "./replay-contexts";
 
 export const MAX_REPLAYED_CALL_COUNT = 200;
+/** With hundreds of rules, an uninterrupted replay would freeze the editor and delay a real call. */
+const CALLS_PER_BATCH = 20;
 
 export interface ReplayChange {
   event: CallEvent;
@@ -74,7 +77,9 @@ export async function replayDraft(
   }
 
   const result: ReplayResult = { callCount: events.length, changes: [], unknownEvents: [] };
-  for (const { event, context } of createReplayContexts(events, { ...source, rules })) {
+  const contexts = createReplayContexts(events, { ...source, rules });
+  for (const [index, { event, context }] of contexts.entries()) {
+    if (index > 0 && index % CALLS_PER_BATCH === 0) await yieldToEventLoop();
     const outcome = await replayCall(draft, rules, context);
     if (outcome === "unknown") result.unknownEvents.push(event);
     else if (outcome !== null) {

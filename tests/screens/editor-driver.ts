@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
+import { pressControl } from "./app-commands";
+
 const ANIMATION_TIMEOUT_MS = 400;
 
 /** Lets pending reads, writes and sheet animations finish. */
@@ -7,13 +9,13 @@ export async function advanceTime(durationMs = ANIMATION_TIMEOUT_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+export async function pressAndWait(role: string, name: string | RegExp) {
+  await pressControl(name, role);
   await advanceTime();
 }
 
-export const pressButton = (name: string | RegExp) => pressControl("button", name);
-export const toggleCheckbox = (name: string | RegExp) => pressControl("checkbox", name);
+export const pressButton = (name: string | RegExp) => pressAndWait("button", name);
+export const toggleCheckbox = (name: string | RegExp) => pressAndWait("checkbox", name);
 
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -40,5 +42,5 @@ export async function addAction(title: string) {
 
 export async function addSimAction(simName: string) {
   await addAction("Choose SIM");
-  await pressControl("radio", simName);
+  await pressAndWait("radio", simName);
 }

@@ -1,6 +1,5 @@
 import { screen } from "expo-router/testing-library";
 
-import { remapContactId } from "@/dev/fakes/contacts";
 import { buildPermissions, DEFAULT_DEVICE_STATE } from "@/dev/fakes/device-state";
 import { CAR_AUDIO } from "@/dev/sample-device";
 import { buildAction, buildCondition, buildRule } from "@/tests/support/builders";
@@ -11,7 +10,7 @@ import {
   enterText,
   openConditionPicker,
   pressButton,
-  pressControl,
+  pressAndWait,
   toggleCheckbox,
 } from "./editor-driver";
 import { renderApp } from "./render-app";
@@ -42,7 +41,7 @@ describe("conditions", () => {
     },
     {
       title: "SIM",
-      fillPicker: () => pressControl("radio", "Work"),
+      fillPicker: () => pressAndWait("radio", "Work"),
       expected: { params: { subscriptionId: 2 }, displayNames: { 2: "Work" } },
     },
     {
@@ -60,12 +59,12 @@ describe("conditions", () => {
     },
     {
       title: "Repeat caller",
-      fillPicker: () => pressControl("radio", "15 minutes"),
+      fillPicker: () => pressAndWait("radio", "15 minutes"),
       expected: { params: { windowMinutes: 15 } },
     },
     {
       title: "Recently dialed",
-      fillPicker: () => pressControl("radio", "30 days"),
+      fillPicker: () => pressAndWait("radio", "30 days"),
       expected: { params: { windowDays: 30 } },
     },
     {
@@ -161,52 +160,6 @@ describe("conditions", () => {
     await openConditionPicker("Wi-Fi");
 
     expect(screen.getByRole("checkbox", { name: "Office" })).not.toBeChecked();
-  });
-});
-
-describe("stored targets", () => {
-  const clientsRule = buildRule({
-    id: "clients",
-    conditions: [
-      buildCondition("contactIs", {
-        params: { contactIds: ["client-a", "deleted"] },
-        displayNames: { "client-a": "Client A", deleted: "Former client" },
-      }),
-    ],
-  });
-
-  it("shows a contact as selected after a merge has changed its id", async () => {
-    await renderWithRules([clientsRule], {
-      route: "/rule/clients",
-      seed: ({ device }) => remapContactId(device, "client-a", "merged"),
-    });
-
-    await pressButton("Contact");
-
-    expect(await screen.findByRole("checkbox", { name: "Client A" })).toBeChecked();
-  });
-
-  it("removes a deleted contact from the rule", async () => {
-    const phone = await renderWithRules([clientsRule], { route: "/rule/clients" });
-    await pressButton("Contact");
-
-    await toggleCheckbox("Former client");
-    await pressButton("Done");
-    await pressButton("Save");
-
-    expect(listStoredRules(phone)[0]?.conditions).toMatchObject([
-      { params: { contactIds: ["client-a"] } },
-    ]);
-  });
-
-  it("names the group that an imported id refers to on this phone", async () => {
-    const conditions = [buildCondition("inGroup", { displayNames: { family: "Salespeople" } })];
-
-    await renderWithRules([buildRule({ id: "imported", conditions, needsReview: true })], {
-      route: "/rule/imported",
-    });
-
-    expect(await screen.findByText("IF caller in Family THEN block")).toBeOnTheScreen();
   });
 });
 

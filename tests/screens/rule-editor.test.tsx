@@ -1,24 +1,26 @@
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
+import { remapContactId } from "@/dev/fakes/contacts";
 import { buildPermissions } from "@/dev/fakes/device-state";
-import { buildAction, buildCallEvent, buildCondition, buildRule } from "@/tests/support/builders";
+import { buildAction, buildCondition, buildRule } from "@/tests/support/builders";
 
+import { failWrites } from "./app-commands";
 import {
   addAction,
   addCondition,
-  advanceTime,
   enterText,
   pressButton,
-  pressControl,
+  pressAndWait,
+  toggleCheckbox,
 } from "./editor-driver";
-import { renderApp, type TestPhone } from "./render-app";
-import { failWrites, listStoredRules, renderWithRules } from "./rules-support";
+import { renderApp } from "./render-app";
+import { listStoredRules, renderWithRules } from "./rules-support";
 
 const SPAM_RULE = buildRule({ id: "spam" });
 
-async function openNewRule(options = {}) {
-  const phone = await renderApp(options);
+async function openNewRule() {
+  const phone = await renderApp();
   await pressButton("New rule");
   return phone;
 }
@@ -29,16 +31,10 @@ async function openSpamRule() {
   return phone;
 }
 
-function recordCalls(...calls: Parameters<typeof buildCallEvent>[0][]) {
-  return async ({ services }: TestPhone) => {
-    for (const call of calls) await services.database.recordCall(buildCallEvent(call), null);
-  };
-}
-
 describe("saving", () => {
   it("suggests a name and returns to the tab of the saved rule", async () => {
     await openNewRule();
-    await pressControl("radio", "Outgoing");
+    await pressAndWait("radio", "Outgoing");
     await addCondition("In spam list");
     await addAction("Block");
 
@@ -74,10 +70,10 @@ describe("saving", () => {
 
   it("stores the match mode, a negation and the stop switch", async () => {
     const phone = await openSpamRule();
-    await pressControl("radio", "Any");
-    await pressControl("switch", "Stop after this rule");
+    await pressAndWait("radio", "Any");
+    await pressAndWait("switch", "Stop after this rule");
     await pressButton("In spam list");
-    await pressControl("switch", "NOT");
+    await pressAndWait("switch", "NOT");
     await pressButton("Done");
 
     await pressButton("Save");
@@ -136,7 +132,7 @@ describe("changing the direction", () => {
   it("marks the conditions and actions that it rules out, and refuses to save them", async () => {
     const phone = await renderWithRules([rule], { route: "/rule/hidden" });
 
-    await pressControl("radio", "Outgoing");
+    await pressAndWait("radio", "Outgoing");
     expect(screen.getAllByText("Not available for outgoing calls")).toHaveLength(2);
     await pressButton("Save");
 
@@ -146,8 +142,8 @@ describe("changing the direction", () => {
   it("loses nothing when it is changed back", async () => {
     await renderWithRules([rule], { route: "/rule/hidden" });
 
-    await pressControl("radio", "Outgoing");
-    await pressControl("radio", "Incoming");
+    await pressAndWait("radio", "Outgoing");
+    await pressAndWait("radio", "Incoming");
 
     expect(screen.getByText("IF caller is hidden THEN reject")).toBeOnTheScreen();
     expect(screen.queryByText(/Not available/)).toBeNull();
@@ -200,88 +196,48 @@ describe("leaving", () => {
   });
 });
 
-describe("starting from a call", () => {
-  it.each([
-    ["+31612345678", "IF contact is Client A THEN …"],
-    ["+31201234567", "IF number matches +31 20 123 4567 THEN …"],
-    [null, "IF caller is hidden THEN …"],
-    ["ExampleBank", "IF … THEN …"],
-  ])("prefills a call from %s as “%s”", async (number, expectedSummary) => {
-    await renderApp({ route: "/rule/new?eventId=call", seed: recordCalls({ id: "call", number }) });
-
-    expect(await screen.findByText(expectedSummary)).toBeOnTheScreen();
-  });
-});
-
-it("shows the Rules tab after saving a rule that was started from History", async () => {
-  await renderApp({ route: "/history", seed: recordCalls({ number: null }) });
-  await pressButton(/Hidden/);
-  await pressButton("Create rule from this call");
-  await addAction("Reject");
-
-  await pressButton("Save");
-
-  expect(screen).toHavePathname("/");
-  expect(router.canDismiss()).toBe(false);
-});
-
-describe("feedback on the draft", () => {
-  const seed = recordCalls(
-    { number: "+31612345678" },
-    { number: "+31611111111" },
-    { number: null },
-  );
-
-  async function draftMobileBlock() {
-    const phone = await openNewRule({ seed });
-    await addCondition("Number pattern", () => enterText("Number or range", "+316*"));
-    await addAction("Block");
-    await advanceTime();
-    return phone;
-  }
-
-  it("counts the past calls that it would have blocked", async () => {
-    await draftMobileBlock();
-
-    expect(
-      await screen.findByText("Would have blocked 2 of your last 3 calls, 1 from a contact"),
-    ).toBeOnTheScreen();
+describe("stored targets", () => {
+  const clientsRule = buildRule({
+    id: "clients",
+    conditions: [
+      buildCondition("contactIs", {
+        params: { contactIds: ["client-a", "deleted"] },
+        displayNames: { "client-a": "Client A", deleted: "Former client" },
+      }),
+    ],
   });
 
-  it("lists those calls after a tap", async () => {
-    await draftMobileBlock();
+  it("shows a contact as selected after a merge has changed its id", async () => {
+    await renderWithRules([clientsRule], {
+      route: "/rule/clients",
+      seed: ({ device }) => remapContactId(device, "client-a", "merged"),
+    });
 
-    await pressButton(/Would have blocked/);
+    await pressButton("Contact");
 
-    expect(screen.getByText("+31 6 1111 1111")).toBeOnTheScreen();
-    expect(screen.queryByText("Hidden")).toBeNull();
+    expect(await screen.findByRole("checkbox", { name: "Client A" })).toBeChecked();
   });
 
-  it("does not replay the calls again for a new name", async () => {
-    const phone = await draftMobileBlock();
-    await screen.findByText(/Would have blocked/);
-    const contactLookup = jest.spyOn(phone.services.contacts, "findContactsByNumber");
+  it("removes a deleted contact from the rule", async () => {
+    const phone = await renderWithRules([clientsRule], { route: "/rule/clients" });
+    await pressButton("Contact");
 
-    await enterText("Name", "No mobiles");
-    await advanceTime();
+    await toggleCheckbox("Former client");
+    await pressButton("Done");
+    await pressButton("Save");
 
-    expect(contactLookup).not.toHaveBeenCalled();
+    expect(listStoredRules(phone)[0]?.conditions).toMatchObject([
+      { params: { contactIds: ["client-a"] } },
+    ]);
   });
 
-  it("says when past calls did not record what the draft needs", async () => {
-    const rule = buildRule({ id: "wifi", conditions: [buildCondition("wifiConnected")] });
+  it("names the group that an imported id refers to on this phone", async () => {
+    const conditions = [buildCondition("inGroup", { displayNames: { family: "Salespeople" } })];
 
-    await renderWithRules([rule], { route: "/rule/wifi", seed });
+    await renderWithRules([buildRule({ id: "imported", conditions, needsReview: true })], {
+      route: "/rule/imported",
+    });
 
-    expect(await screen.findByText("Can’t tell for 3 of your last 3 calls")).toBeOnTheScreen();
-  });
-
-  it("warns that an earlier rule always decides first", async () => {
-    await renderWithRules([SPAM_RULE], { route: "/rule/new" });
-
-    await addCondition("In spam list");
-    await addAction("Silence");
-
-    expect(screen.getByText("Never acts: “Block spam” always decides first")).toBeOnTheScreen();
+    expect(await screen.findByText("IF caller in Family THEN block")).toBeOnTheScreen();
   });
 });

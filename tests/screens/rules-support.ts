@@ -18,8 +18,3 @@ export async function renderWithRules(rules: Rule[], options: RenderAppOptions =
 }
 
 export const listStoredRules = (phone: TestPhone) => phone.stores.rules.getState().rules;
-
-/** Makes every write fail until the returned spy is restored. */
-export function failWrites(phone: TestPhone) {
-  return jest.spyOn(phone.storage, "multiSet").mockRejectedValue(new Error("disk I/O error"));
-}

@@ -5,9 +5,10 @@ import { MAX_RULE_COUNT, UNDO_TIMEOUT_MS } from "@/constants/limits";
 import { buildPermissions } from "@/dev/fakes/device-state";
 import { buildAction, buildCondition, buildRule } from "@/tests/support/builders";
 
-import { advanceTime, pressButton, pressControl } from "./editor-driver";
+import { failWrites, returnToApp } from "./app-commands";
+import { advanceTime, pressButton, pressAndWait } from "./editor-driver";
 import { renderApp } from "./render-app";
-import { failWrites, listStoredRules, renderWithRules } from "./rules-support";
+import { listStoredRules, renderWithRules } from "./rules-support";
 
 const SPAM_RULE = buildRule();
 const HIDDEN_RULE = buildRule({
@@ -60,7 +61,7 @@ describe("the list", () => {
   it("stores a rule that is switched off", async () => {
     const phone = await renderWithRules([SPAM_RULE]);
 
-    await pressControl("switch", "Block spam");
+    await pressAndWait("switch", "Block spam");
 
     expect(listStoredRules(phone)).toMatchObject([{ enabled: false }]);
   });
@@ -69,7 +70,7 @@ describe("the list", () => {
     const phone = await renderWithRules([SPAM_RULE]);
     failWrites(phone);
 
-    await pressControl("switch", "Block spam");
+    await pressAndWait("switch", "Block spam");
 
     expect(screen.getByRole("switch", { name: "Block spam" })).toBeChecked();
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
@@ -83,7 +84,7 @@ describe("the list", () => {
       },
     });
 
-    await pressControl("switch", "Hide my number");
+    await pressAndWait("switch", "Hide my number");
 
     expect(phone.device.getState().permissions).toEqual(buildPermissions(["calendar"]));
   });
@@ -91,7 +92,7 @@ describe("the list", () => {
   it("switches on a rule that needs review only once it is saved in the editor", async () => {
     const phone = await renderWithRules([{ ...SPAM_RULE, enabled: false, needsReview: true }]);
 
-    await pressControl("switch", "Block spam");
+    await pressAndWait("switch", "Block spam");
     expect(listStoredRules(phone)).toMatchObject([{ enabled: false }]);
     await pressButton("Save");
 
@@ -146,8 +147,7 @@ describe("warnings", () => {
   it("warns when a contact is deleted while the app is in the background", async () => {
     const phone = await renderWithRules([buildRule({ conditions: [buildCondition("contactIs")] })]);
 
-    phone.device.setState({ contacts: [] });
-    act(() => phone.focusApp());
+    await returnToApp(phone, { contacts: [] });
 
     expect(await screen.findByText("A contact in this rule was deleted")).toBeOnTheScreen();
   });
@@ -169,8 +169,7 @@ describe("banners", () => {
   it("says that rules are paused once the trial has ended", async () => {
     const phone = await renderApp();
 
-    phone.device.setState({ fixedEpochMs: addDays(Date.now(), 31).getTime() });
-    act(() => phone.focusApp());
+    await returnToApp(phone, { fixedEpochMs: addDays(Date.now(), 31).getTime() });
 
     expect(await screen.findByText("Trial ended – rules paused")).toBeOnTheScreen();
   });
@@ -179,7 +178,7 @@ describe("banners", () => {
     await renderApp({ device: { permissions: buildPermissions(["callScreening"]) } });
     expect(await screen.findByText(/Call screening is off/)).toBeOnTheScreen();
 
-    await pressControl("tab", "Outgoing");
+    await pressAndWait("tab", "Outgoing");
 
     expect(screen.queryByText(/is off/)).toBeNull();
   });

@@ -10,7 +10,7 @@ import {
   advanceTime,
   enterText,
   pressButton,
-  pressControl,
+  pressAndWait,
   toggleCheckbox,
 } from "../editor-driver";
 import { renderApp } from "../render-app";
@@ -21,7 +21,7 @@ const OFFICE_DESK_NUMBER = "+31205550100";
 
 async function openNewOutgoingRule(options = {}) {
   const phone = await renderApp(options);
-  await pressControl("tab", "Outgoing");
+  await pressAndWait("tab", "Outgoing");
   await pressButton("New rule");
   return phone;
 }
@@ -32,14 +32,14 @@ async function saveHideRule() {
   await pressButton("Later");
 }
 
-const openHistory = () => pressControl("tab", "History");
+const openHistory = () => pressAndWait("tab", "History");
 
 it.each(["Incoming", "Outgoing"])(
   "offers a new rule and packs on the empty %s tab",
   async (tab) => {
     await renderApp();
 
-    await pressControl("tab", tab);
+    await pressAndWait("tab", tab);
 
     expect(screen.getByText(`No ${tab.toLowerCase()} rules yet`)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "New rule" })).toBeOnTheScreen();
@@ -141,7 +141,7 @@ it("places the call unchanged when a question that defaults to No times out", as
   const phone = await openNewOutgoingRule();
   await addCondition("Ask me", async () => {
     await enterText("Question", "Hide your number?");
-    await pressControl("radio", "No");
+    await pressAndWait("radio", "No");
   });
   await saveHideRule();
 
