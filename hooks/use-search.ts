@@ -12,7 +12,7 @@ export function useSearch<Item>(
   items: Item[],
   searchText: string | null,
   getFields: (item: Item) => SearchFields,
-): Item[] {
+): { matches: Item[]; query: string } {
   const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
   const query = useDeferredValue(searchText?.trim() ?? "");
   const isOpen = searchText !== null;
@@ -21,8 +21,9 @@ export function useSearch<Item>(
     () => (isOpen ? buildSearchIndex(items, getFields) : null),
     [isOpen, items, getFields],
   );
-  return useMemo(
+  const matches = useMemo(
     () => (index && query ? searchItems(index, query, homeRegion) : items),
     [index, query, homeRegion, items],
   );
+  return { matches, query };
 }

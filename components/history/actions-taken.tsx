@@ -4,6 +4,10 @@ import { describeEffect } from "@/lib/history/effect-labels";
 import type { CallEvent } from "@/lib/history/types";
 import { formatDialString } from "@/lib/phone/format";
 
+function formatDuration(durationMs: number): string {
+  return durationMs < 1 ? "under 1 ms" : `${Math.round(durationMs).toLocaleString("en-US")} ms`;
+}
+
 export function ActionsTaken({ event }: { event: CallEvent }) {
   const { label, icon, tone } = getOutcomeAppearance(event);
   return (
@@ -21,7 +25,7 @@ export function ActionsTaken({ event }: { event: CallEvent }) {
       </GroupedCard>
       {event.decisionTimeMs !== null && (
         <Text variant="secondary" className="px-1">
-          Decided in {Math.round(event.decisionTimeMs).toLocaleString("en-US")} ms
+          Decided in {formatDuration(event.decisionTimeMs)}
         </Text>
       )}
     </>

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { FilterPill } from "@/components/ui";
 import { HISTORY_FILTERS, type HistoryFilter } from "@/lib/history/filters";
@@ -15,16 +15,22 @@ export const HistoryFilters = memo(function HistoryFilters({
   onChange,
 }: HistoryFiltersProps) {
   return (
-    <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-x-1.5">
-      {HISTORY_FILTERS.map((filter) => (
-        <FilterPill
-          key={filter}
-          role="radio"
-          label={capitalizeText(filter)}
-          selected={filter === value}
-          onPress={() => onChange(filter)}
-        />
-      ))}
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View role="radiogroup" aria-label="Show" className="flex-row gap-1.5 px-4">
+        {HISTORY_FILTERS.map((filter) => (
+          <FilterPill
+            key={filter}
+            role="radio"
+            label={capitalizeText(filter)}
+            selected={filter === value}
+            onPress={() => onChange(filter)}
+          />
+        ))}
+      </View>
+    </ScrollView>
   );
 });

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { EmptyState, LoadingState, SectionLabel } from "@/components/ui";
 import { LONG_LIST_PROPS } from "@/constants/lists";
+import { useScrollReset } from "@/hooks/use-scroll-reset";
 import { type DayHeader, insertDayHeaders } from "@/lib/history/days";
 import { filterEvents, type HistoryFilter } from "@/lib/history/filters";
 import type { CallEvent } from "@/lib/history/types";
@@ -18,6 +19,9 @@ interface HistoryListProps {
   events: CallEvent[];
   isComplete: boolean;
   isSearching: boolean;
+  /** The search that `events` match. */
+  query: string;
+  uses24HourClock: boolean;
   todayEpochMs: number;
 }
 
@@ -25,10 +29,13 @@ export const HistoryList = memo(function HistoryList({
   events,
   isComplete,
   isSearching,
+  query,
+  uses24HourClock,
   todayEpochMs,
 }: HistoryListProps) {
   const router = useRouter();
   const [filter, setFilter] = useState<HistoryFilter>("all");
+  const listRef = useScrollReset<DayHeader | CallEvent>(query);
   const items = useMemo(() => insertDayHeaders(filterEvents(events, filter)), [events, filter]);
   const openCall = useCallback(({ id }: CallEvent) => router.push(`/call/${id}`), [router]);
 
@@ -38,7 +45,7 @@ export const HistoryList = memo(function HistoryList({
         {formatDay(item.dayStartEpochMs, todayEpochMs)}
       </SectionLabel>
     ) : (
-      <HistoryRow event={item} onPress={openCall} />
+      <HistoryRow event={item} uses24HourClock={uses24HourClock} onPress={openCall} />
     );
   }
 
@@ -61,13 +68,14 @@ export const HistoryList = memo(function HistoryList({
   return (
     <FlatList
       {...LONG_LIST_PROPS}
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View className="-mb-2 gap-1 px-4 pt-1">
+        <View className="-mb-2 gap-1 pt-1">
           {!isSearching && (
-            <View className="pt-2">
+            <View className="px-4 pt-2">
               <SevenDayCard events={events} todayEpochMs={todayEpochMs} />
             </View>
           )}

@@ -13,16 +13,23 @@ import { CallAvatar } from "./call-avatar";
 
 interface HistoryRowProps {
   event: CallEvent;
+  /** Read once by the list, because it is a native call and the row is memoized. */
+  uses24HourClock: boolean;
   /** Adds the day to the time, for a list without day sections. */
   showsDay?: boolean;
   /** Without it the row is not a control. */
   onPress?: (event: CallEvent) => void;
 }
 
-export const HistoryRow = memo(function HistoryRow({ event, showsDay, onPress }: HistoryRowProps) {
-  const { clock, locale } = useServices();
+export const HistoryRow = memo(function HistoryRow({
+  event,
+  uses24HourClock,
+  showsDay,
+  onPress,
+}: HistoryRowProps) {
+  const { clock } = useServices();
   const epochMs = Date.parse(event.at);
-  const clockTime = formatClockTime(epochMs, locale.uses24HourClock());
+  const clockTime = formatClockTime(epochMs, uses24HourClock);
   const time = showsDay ? `${formatDay(epochMs, clock.getEpochMs())} ${clockTime}` : clockTime;
   const number = formatEventNumber(event);
   const outcome = getOutcomeAppearance(event);

@@ -17,6 +17,7 @@ import { useCurrentTime } from "@/hooks/use-current-time";
 import { useSearch } from "@/hooks/use-search";
 import { getEventSearchFields } from "@/lib/history/filters";
 import type { HistoryState } from "@/lib/history/types";
+import { useServices } from "@/lib/services/context";
 
 import { ClearHistoryButton } from "./clear-history-button";
 import { HistoryList } from "./history-list";
@@ -44,9 +45,10 @@ function HistoryPlaceholder({ status, loadEvents }: HistoryState) {
 }
 
 function FilledHistory({ events, isComplete }: HistoryState) {
+  const { locale } = useServices();
   const todayEpochMs = startOfDay(useCurrentTime()).getTime();
   const [searchText, setSearchText] = useState<string | null>(null);
-  const matches = useSearch(events, searchText, getEventSearchFields);
+  const { matches, query } = useSearch(events, searchText, getEventSearchFields);
   const isSearching = searchText !== null;
 
   const actions = (
@@ -75,6 +77,8 @@ function FilledHistory({ events, isComplete }: HistoryState) {
         events={matches}
         isComplete={isComplete}
         isSearching={isSearching}
+        query={query}
+        uses24HourClock={locale.uses24HourClock()}
         todayEpochMs={todayEpochMs}
       />
     </Screen>

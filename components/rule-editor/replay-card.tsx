@@ -7,6 +7,7 @@ import { useReplay } from "@/hooks/use-replay";
 import type { ReplayResult } from "@/lib/preview/replay-draft";
 import { summarizeReplay } from "@/lib/preview/replay-summary";
 import type { RuleDefinition } from "@/lib/rules/types";
+import { useServices } from "@/lib/services/context";
 
 function listSections({ changes, unknownEvents }: ReplayResult, ruleName: string) {
   const changedEvents = changes.map(({ event, outcome }) => ({
@@ -22,6 +23,7 @@ function listSections({ changes, unknownEvents }: ReplayResult, ruleName: string
 }
 
 function ReplayResultRow({ result, ruleName }: { result: ReplayResult; ruleName: string }) {
+  const uses24HourClock = useServices().locale.uses24HourClock();
   const [isListOpen, setIsListOpen] = useState(false);
   const { headline, unknownNote } = summarizeReplay(result);
   const sections = listSections(result, ruleName);
@@ -47,7 +49,9 @@ function ReplayResultRow({ result, ruleName }: { result: ReplayResult; ruleName:
           tabIndex={0}
           sections={sections}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <HistoryRow showsDay event={item} />}
+          renderItem={({ item }) => (
+            <HistoryRow showsDay event={item} uses24HourClock={uses24HourClock} />
+          )}
           renderSectionHeader={({ section }) => (
             <SectionLabel className="px-5 pt-3">{section.title}</SectionLabel>
           )}

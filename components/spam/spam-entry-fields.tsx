@@ -7,6 +7,8 @@ import { MAX_NOTE_LENGTH } from "@/constants/limits";
 import { formatPattern } from "@/lib/phone/format";
 import type { PatternResult } from "@/lib/phone/pattern";
 
+import { CoveredContactsBanner } from "./covered-contacts-warning";
+
 export interface SpamEntryValues {
   pattern: string;
   note: string;
@@ -15,16 +17,22 @@ export interface SpamEntryValues {
 interface SpamEntryFieldsProps {
   control: Control<SpamEntryValues>;
   parsedPattern: PatternResult;
+  coveredContactNames: readonly string[];
   onSubmit: () => void;
 }
 
 function describePattern(result: PatternResult): string {
   if (!result.isValid) return "End with * to cover a whole range, like +1900*.";
-  const scope = result.isRange ? "every number that starts this way" : "this number only";
+  const scope = result.isRange ? "the whole range" : "this number only";
   return `Saves as ${formatPattern(result.normalized)}: ${scope}.`;
 }
 
-export function SpamEntryFields({ control, parsedPattern, onSubmit }: SpamEntryFieldsProps) {
+export function SpamEntryFields({
+  control,
+  parsedPattern,
+  coveredContactNames,
+  onSubmit,
+}: SpamEntryFieldsProps) {
   const pattern = useController({ control, name: "pattern" });
   const note = useController({ control, name: "note" });
   const noteRef = useRef<TextInput>(null);
@@ -45,6 +53,7 @@ export function SpamEntryFields({ control, parsedPattern, onSubmit }: SpamEntryF
         onChangeText={pattern.field.onChange}
         onSubmitEditing={() => noteRef.current?.focus()}
       />
+      <CoveredContactsBanner names={coveredContactNames} />
       <TextField
         ref={noteRef}
         label="Note (optional)"

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { EmptyState, SearchField, SectionLabel } from "@/components/ui";
 import { LONG_LIST_PROPS } from "@/constants/lists";
 import { FLOATING_BUTTON_CLEARANCE } from "@/constants/theme";
+import { useScrollReset } from "@/hooks/use-scroll-reset";
 import { useSearch } from "@/hooks/use-search";
 import type { SearchFields } from "@/lib/search";
 import type { SpamEntry } from "@/lib/spam/types";
@@ -22,14 +23,20 @@ function getSearchFields({ note, normalized }: SpamEntry): SearchFields {
   return { text: note ?? "", number: normalized };
 }
 
-const EntryRows = memo(function EntryRows(props: SpamEntryListProps & { totalCount: number }) {
-  const { entries, totalCount, onEdit } = props;
+interface EntryRowsProps extends SpamEntryListProps {
+  totalCount: number;
+  query: string;
+}
+
+const EntryRows = memo(function EntryRows({ entries, totalCount, query, onEdit }: EntryRowsProps) {
+  const listRef = useScrollReset<SpamEntry>(query);
   const total = formatCount(totalCount, "entry", "entries");
   const isFiltered = entries.length < totalCount;
 
   return (
     <FlatList
       {...LONG_LIST_PROPS}
+      ref={listRef}
       data={entries}
       renderItem={({ item }) => <SpamEntryRow entry={item} onPress={onEdit} />}
       contentContainerStyle={styles.content}
@@ -55,7 +62,7 @@ const EntryRows = memo(function EntryRows(props: SpamEntryListProps & { totalCou
 
 export function SpamEntryList({ entries, onEdit }: SpamEntryListProps) {
   const [searchText, setSearchText] = useState("");
-  const matches = useSearch(entries, searchText, getSearchFields);
+  const { matches, query } = useSearch(entries, searchText, getSearchFields);
 
   return (
     <>
@@ -65,7 +72,7 @@ export function SpamEntryList({ entries, onEdit }: SpamEntryListProps) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <EntryRows entries={matches} totalCount={entries.length} onEdit={onEdit} />
+      <EntryRows entries={matches} totalCount={entries.length} query={query} onEdit={onEdit} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { View } from "react-native";
 
 import { BottomSheet, Button, ConfirmDialog, FieldError, useSnackbar } from "@/components/ui";
 import { useCoveredContacts } from "@/hooks/use-covered-contacts";
@@ -10,7 +11,6 @@ import { useServices } from "@/lib/services/context";
 import type { SpamEntry } from "@/lib/spam/types";
 import { getUserMessage } from "@/lib/user-error";
 
-import { CoveredContactsBanner } from "./covered-contacts-warning";
 import { SpamEntryFields, type SpamEntryValues } from "./spam-entry-fields";
 
 interface SpamEntrySheetProps {
@@ -81,15 +81,22 @@ export function SpamEntrySheet({ entry, initialPattern = "", onHidden }: SpamEnt
   const footer = (
     <>
       <FieldError message={errors.root?.message} />
-      <Button label={entry ? "Save" : "Add"} loading={isBusy} onPress={() => submitForm()} />
-      {entry && (
+      <View className="flex-row gap-2">
+        {entry && (
+          <Button
+            variant="danger"
+            label="Delete"
+            className="flex-1"
+            onPress={() => removeEntry(entry.id)}
+          />
+        )}
         <Button
-          variant="danger"
-          icon="delete"
-          label="Delete"
-          onPress={() => removeEntry(entry.id)}
+          label={entry ? "Save" : "Add"}
+          loading={isBusy}
+          className="flex-1"
+          onPress={() => submitForm()}
         />
-      )}
+      </View>
     </>
   );
 
@@ -101,8 +108,12 @@ export function SpamEntrySheet({ entry, initialPattern = "", onHidden }: SpamEnt
       onClose={() => setStage(isDirty && stage !== "closing" ? "confirmingDiscard" : "closing")}
       onHidden={onHidden}
     >
-      <SpamEntryFields control={control} parsedPattern={parsed} onSubmit={() => submitForm()} />
-      <CoveredContactsBanner names={coveredContacts.names} />
+      <SpamEntryFields
+        control={control}
+        parsedPattern={parsed}
+        coveredContactNames={coveredContacts.names}
+        onSubmit={() => submitForm()}
+      />
       <ConfirmDialog
         destructive
         visible={stage === "confirmingDiscard"}

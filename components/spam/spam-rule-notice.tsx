@@ -4,11 +4,10 @@ import { View } from "react-native";
 
 import { RuleSummary } from "@/components/rules/rule-summary";
 import { Banner, Button, Card, IconTile, Text, useSnackbar } from "@/components/ui";
-import { useCurrentTime } from "@/hooks/use-current-time";
 import { usePermissionStatuses } from "@/hooks/use-device-queries";
+import { useLicenseStatus } from "@/hooks/use-license-status";
 import { useRequestPermission } from "@/hooks/use-request-permission";
-import { useLicenseStore, useRulesStore, useSettingsStore } from "@/hooks/use-stores";
-import { getLicenseStatus } from "@/lib/license/status";
+import { useRulesStore } from "@/hooks/use-stores";
 import { findDuplicateRule } from "@/lib/rules/fingerprint";
 import type { RuleDefinition } from "@/lib/rules/types";
 import { buildSpamRule, isWorkingSpamRule } from "@/lib/spam/spam-rule";
@@ -56,11 +55,9 @@ function SuggestedRuleCard(props: { definition: RuleDefinition; className?: stri
 export function SpamRuleNotice({ className }: { className?: string }) {
   const router = useRouter();
   const rules = useRulesStore((state) => state.rules);
-  const license = useLicenseStore((state) => state.license);
-  const firstRunAt = useSettingsStore((state) => state.settings.firstRunAt);
+  const license = useLicenseStatus();
   const { data: statuses } = usePermissionStatuses();
   const requestPermission = useRequestPermission();
-  const currentEpochMs = useCurrentTime();
 
   if (!statuses) return null;
   if (!rules.some((rule) => isWorkingSpamRule(rule, statuses))) {
@@ -78,7 +75,7 @@ export function SpamRuleNotice({ className }: { className?: string }) {
       />
     );
   }
-  if (getLicenseStatus(license, firstRunAt, currentEpochMs) !== "expired") return null;
+  if (license.status !== "expired") return null;
   return (
     <Banner
       tone="warning"

@@ -12,7 +12,7 @@ export interface NoteText {
 
 const TIMEOUT_EXPLANATIONS: Record<CallDirection, string> = {
   incoming: "Your rules didn’t finish in time, so the call was let through.",
-  outgoing: "Your rules didn’t finish in time, so the call was stopped before it went out.",
+  outgoing: "Your rules didn’t finish in time, so the call was held instead of sent unchanged.",
 };
 
 const NOTE_TEXTS: Record<Exclude<CallNote, "timeout">, NoteText> = {

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name, busy: false }));
+  await fireEventAsync.press(await screen.findByRole("button", { name, busy: false }));
 }
 
 export async function typePattern(pattern: string) {
@@ -13,7 +13,7 @@ export async function typePattern(pattern: string) {
 export async function submitNewEntry() {
   const getButton = () => screen.getAllByRole("button", { name: "Add" }).at(-1)!;
   await waitFor(() => expect(getButton()).toBeEnabled());
-  fireEvent.press(getButton());
+  await fireEventAsync.press(getButton());
 }
 
 export async function addPattern(pattern: string) {
