@@ -15,8 +15,8 @@ export { metadata };
 interface CompleteNumberingPlan extends NumberingPlan {
   /** Returns the number 0 when the region has no trunk prefix. */
   nationalPrefix(): string | 0;
-  nationalPrefixForParsing(): string | 0;
   nationalNumberPattern(): string;
+  type(name: "MOBILE"): { possibleLengths(): number[] } | undefined;
 }
 
 export interface DialingPlan {
@@ -26,10 +26,9 @@ export interface DialingPlan {
   internationalPrefix: string;
   /** Matches any of the region's international prefixes at the start of a string. */
   internationalPrefixPattern: RegExp;
-  /** Matches a start that the library removes or rewrites, such as a carrier code. */
-  parsedPrefixPattern: RegExp | null;
   nationalNumberPattern: RegExp;
   nationalNumberLengths: number[];
+  minMobileLength: number;
 }
 
 const dialingPlans = new Map<CountryCode, DialingPlan>();
@@ -40,14 +39,13 @@ function readDialingPlan(region: CountryCode): DialingPlan {
   const plan = reader.numberingPlan as CompleteNumberingPlan;
   // "~" stands for a wait for the dial tone, which mobile networks do not need.
   const preferredPrefix = (plan.defaultIDDPrefix() || plan.IDDPrefix()).replace("~", "");
-  const parsedPrefix = plan.nationalPrefixForParsing();
   return {
     trunkPrefix: plan.nationalPrefix() || "",
     internationalPrefix: /^\d+$/.test(preferredPrefix) ? preferredPrefix : "+",
     internationalPrefixPattern: new RegExp(`^(?:${plan.IDDPrefix()})`),
-    parsedPrefixPattern: parsedPrefix ? new RegExp(`^(?:${parsedPrefix})`) : null,
     nationalNumberPattern: new RegExp(`^(?:${plan.nationalNumberPattern()})$`),
     nationalNumberLengths: plan.possibleLengths(),
+    minMobileLength: Math.min(...(plan.type("MOBILE") ?? plan).possibleLengths()),
   };
 }
 

@@ -1,32 +1,12 @@
 import { isNumeric, removeSeparators } from "@/lib/phone/characters";
 import { splitDialString } from "@/lib/phone/dial-string";
-import { getDialingPlan, parseNumber } from "@/lib/phone/library";
-import { getCallingCode, isMainRegion, type RegionCode } from "@/lib/phone/region";
+import { parseNumber } from "@/lib/phone/library";
+import type { RegionCode } from "@/lib/phone/region";
 
 const SHORT_CODE = /^\d{1,6}$/;
 
 export function isNormalizedShortCode(normalized: string): boolean {
   return SHORT_CODE.test(normalized);
-}
-
-/**
- * Converts an ordinary domestic number from the plan alone, or returns null. A full parse also
- * finds the number's region and type, which takes most of the time of a list import.
- */
-function convertDomesticNumber(digits: string, homeRegion: RegionCode): string | null {
-  const plan = getDialingPlan(homeRegion);
-  const homePrefix = `+${getCallingCode(homeRegion)}`;
-  const prefix = digits.startsWith("+") ? homePrefix : "0";
-  if (!digits.startsWith(prefix) || (prefix === "0" && plan.trunkPrefix !== "0")) return null;
-
-  const nationalNumber = digits.slice(prefix.length);
-  const isOrdinary =
-    isMainRegion(homeRegion) &&
-    plan.nationalNumberPattern.test(nationalNumber) &&
-    !plan.parsedPrefixPattern?.test(nationalNumber) &&
-    !plan.internationalPrefixPattern.test(digits) &&
-    !isNormalizedShortCode(digits);
-  return isOrdinary ? homePrefix + nationalNumber : null;
 }
 
 /** Normalizes `digits`, which may start with "+". Its own result normalizes to itself. */
@@ -57,9 +37,7 @@ export function normalizePhoneNumber(input: string, homeRegion: RegionCode): str
   if (/[*#]/.test(number)) return input;
 
   const digits = removeSeparators(number).replaceAll("/", "");
-  if (isNumeric(digits)) {
-    return convertDomesticNumber(digits, homeRegion) ?? normalizeDigits(digits, homeRegion);
-  }
+  if (isNumeric(digits)) return normalizeDigits(digits, homeRegion);
 
   const numberWithExtension = parseNumber(number, homeRegion);
   return numberWithExtension ? normalizeDigits(numberWithExtension.number, homeRegion) : input;

@@ -15,7 +15,7 @@ export interface ListItem {
 const NOTE_HEADER = /name|note|reason|comment|description|label/i;
 const WORD = /[a-z\u00C0-\uFFFF]/i;
 const DATE_TIME_OR_FLAG = /^(?:\d{4}-\d\d-\d\d|\d[\d/.: -]+[ap]m$|[\d.,]+E\+?\d+$|true$|false$)/i;
-const TOTAL_LABEL = /^(?:grand |sub)?(?:total|sum):?$/i;
+const TOTAL_LABEL = /^(?:grand |sub)?(?:total|sum|count|rows|entries):?$/i;
 
 function createCellItem(row: Row, cell: string, skipReason?: string): ListItem {
   return { lineNumber: row.lineNumber, text: cell, cell, notes: [], skipReason };
@@ -48,9 +48,12 @@ function listColumnItems(layout: Layout, numberColumn: number): ListItem[] {
 
 /** Lists the items in file order. Returns null when there are more than `maxItemCount`. */
 export function listItems(layout: Layout, maxItemCount: number): ListItem[] | null {
-  if (layout.numberColumn !== "all") return listColumnItems(layout, layout.numberColumn);
+  const items = layout.titleRows.map((row) =>
+    createCellItem(row, row.text, SKIP_REASONS.notANumber),
+  );
+  if (layout.numberColumn !== "all")
+    return items.concat(listColumnItems(layout, layout.numberColumn));
 
-  const items: ListItem[] = [];
   for (const row of layout.dataRows.filter(({ text }) => !isComment(text))) {
     for (const cell of row.cells) {
       if (cell !== "") items.push(createCellItem(row, cell));

@@ -1,7 +1,7 @@
 import type { PhoneNumber } from "libphonenumber-js/core";
 
 import { isDateText } from "@/lib/phone/date-text";
-import { parseNumber } from "@/lib/phone/library";
+import { getDialingPlan, parseNumber } from "@/lib/phone/library";
 import { isNormalizedShortCode } from "@/lib/phone/normalize";
 import { parsePattern } from "@/lib/phone/pattern";
 import { getCallingCode, type RegionCode } from "@/lib/phone/region";
@@ -18,7 +18,7 @@ const NUMBER_START = /^[+(\d*#?]/;
 const INNER_WILDCARD = /[*#?].*\d/;
 /** Digits alone may also be an id, a count or a timestamp. */
 export const BARE_INTEGER = /^[1-9]\d*$/;
-/** Up to this length, digits that start like the calling code are usually an area code. */
+/** Up to this length, digits that start like a calling code are usually an area code. */
 const MAX_NATIONAL_LOOKALIKE_LENGTH = 10;
 
 function rejectCell(reason: string): CellReading {
@@ -35,16 +35,25 @@ function findNonNumberReason(text: string): string | null {
   return INNER_WILDCARD.test(text) ? SKIP_REASONS.innerWildcard : null;
 }
 
+/** What `digits` may have been, most likely first. */
+function listCandidates(digits: string, homeRegion: RegionCode): string[] {
+  const { trunkPrefix, nationalNumberPattern } = getDialingPlan(homeRegion);
+  const canStartWithZero = trunkPrefix === "0" || nationalNumberPattern.test(`0${digits}`);
+  const nationalForms = canStartWithZero ? [digits, `0${digits}`] : [digits];
+
+  if (digits.length <= MAX_NATIONAL_LOOKALIKE_LENGTH) {
+    // A spoofed home number is unassigned, and must not turn into a foreign one that is.
+    return nationalNumberPattern.test(digits) ? nationalForms : [...nationalForms, `+${digits}`];
+  }
+  return digits.startsWith(getCallingCode(homeRegion))
+    ? [`+${digits}`, ...nationalForms]
+    : [...nationalForms, `+${digits}`];
+}
+
 /** A spreadsheet stores a number as an integer, which drops a leading "+" or 0. */
 function restoreNumber(digits: string, homeRegion: RegionCode): PhoneNumber | undefined {
-  const hasHomeCallingCode =
-    digits.length > MAX_NATIONAL_LOOKALIKE_LENGTH && digits.startsWith(getCallingCode(homeRegion));
-  const candidates = hasHomeCallingCode
-    ? [`+${digits}`, digits, `0${digits}`]
-    : [digits, `0${digits}`, `+${digits}`];
-
   let unassigned: PhoneNumber | undefined;
-  for (const candidate of candidates) {
+  for (const candidate of listCandidates(digits, homeRegion)) {
     const parsed = parseNumber(candidate, homeRegion);
     if (parsed?.isValid()) return parsed;
     if (!unassigned && parsed?.isPossible()) unassigned = parsed;

@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 
 import { MAX_SPAM_ENTRY_COUNT } from "@/constants/limits";
-import { sumScores, type CellScorer } from "@/lib/spam/list-file/score-cell";
+import { CELL_SCORES, sumScores, type CellScorer } from "@/lib/spam/list-file/score-cell";
 
 export interface Row {
   lineNumber: number;
@@ -15,6 +15,8 @@ const MAX_LINE_COUNT = 5 * MAX_ROW_COUNT;
 
 /** In order of preference: a list with one column keeps the commas in its comments. */
 const DELIMITERS = ["\t", ";", ",", "|", ":"];
+/** Spaces also group the digits of one number, so they must score far higher to be the delimiter. */
+const SPACE_SCORE_FACTOR = 0.6;
 const DELIMITER_DECLARATION = /^"?sep=(.)"?[,;\t]*(?=\n|$)/i;
 const LAST_CONTENT_CHARACTER = /[^\s,;][\s,;]*$/;
 const SAMPLE_TEXT_LENGTH = 100_000;
@@ -39,18 +41,28 @@ function detectDelimiter(text: string, getScore: CellScorer): string {
     .filter((line) => /[\d\u0660-\uFF19]/.test(line) && !isComment(line))
     .slice(0, SAMPLE_LINE_COUNT)
     .map((line) => line.slice(0, SAMPLE_LINE_LENGTH));
-  const scores = DELIMITERS.map((delimiter) =>
+  const scoreDelimiter = (delimiter: string) =>
     sumScores(
       lines.flatMap((line) => splitLine(line, delimiter)),
       getScore,
-    ),
-  );
-  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",";
+    );
+  const scores = DELIMITERS.map(scoreDelimiter);
+  const bestScore = Math.max(...scores);
+  // Pieces of a number, such as "555-0143" after "(202)", score no more than this.
+  const maxFragmentScore = lines.length * CELL_SCORES.ambiguous;
+  if (scoreDelimiter(" ") * SPACE_SCORE_FACTOR > Math.max(bestScore, maxFragmentScore)) return " ";
+  return DELIMITERS[scores.indexOf(bestScore)] ?? ",";
+}
+
+function joinFields(cells: string[], delimiter: string): string[] {
+  // A colon separates only the first field; later ones belong to the name.
+  if (delimiter === ":") return [cells[0] ?? "", cells.slice(1).join(":")];
+  // Spaces that align a column separate it once.
+  return delimiter === " " ? cells.filter((cell) => cell !== "") : cells;
 }
 
 function createRow(lineNumber: number, text: string, cells: string[], delimiter: string): Row {
-  // A colon separates only the first field; later ones belong to the name.
-  const fields = delimiter === ":" ? [cells[0] ?? "", cells.slice(1).join(":")] : cells;
+  const fields = joinFields(cells, delimiter);
   return { lineNumber, text: text.trim(), cells: fields.map((cell) => cell.trim()) };
 }
 

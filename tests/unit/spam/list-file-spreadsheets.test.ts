@@ -30,6 +30,18 @@ describe("layouts", () => {
     ["ids as long as numbers", "2122000001,3125550111\n2122000002,4155550122"],
     ["titled ids", "order_id,line\n2125550987,3125550111\n6465550123,4155550122"],
     ["dates", "2026-12-01,3125550111\n12/02/2026,4155550122"],
+    ["dates with times", "2026-12-01 10:22:01,3125550111\n2026-12-02 11:02:44,4155550122"],
+    ["serial dates", "46023.43125,3125550111\n46024.55212,4155550122"],
+    ["zero-padded ids", "0000000001,3125550111\n0000000002,4155550122"],
+    ["IP addresses", "202.55.50.143,3125550111\n205.155.5.142,4155550122"],
+    ["the header Calls", "Calls\n3125550111\n4155550122"],
+    ["the header CID", "Date,CID\n2026-12-01,3125550111\n2026-12-02,4155550122"],
+    ["spaces between the numbers", "3125550111 4155550122"],
+    ["columns aligned with spaces", "3125550111    12  Loans\n4155550122   7  Prizes"],
+    ["a numbered list", "1. 312-555-0111\n2) (415) 555-0122"],
+    ["asterisks as bullets", "* 312-555-0111\n* 415-555-0122"],
+    ["// comments", "3125550111 // Loans\n4155550122 // Prizes"],
+    ["no-break spaces in a legacy encoding", "312\uFFFD555\uFFFD0111\n4155550122"],
     ["ids that start with #", "#1,3125550111\n#2,4155550122"],
   ])("reads a list with %s", (_, text) => {
     const result = parseSpamListFile(text, "US");
@@ -41,12 +53,38 @@ describe("layouts", () => {
   it.each([
     ["ids and counts", "1001,250\n1002,31415", "DE"],
     ["dates", "09/11/2026,A\n10.11.2026,B", "DE"],
+    ["dates without separators", "20260104;A\n20260105;B", "DE"],
     ["timestamps", "A,1760000000000\nB,1760000900000", "DE"],
     ["titled timestamps", "name,timestamp\nA,1760000000\nB,1760000900", "DE"],
     ["amounts", "A;12345,67\nB;30123.45", "DE"],
     ["street addresses", "1234 Main Street\n56789 Long Road", "US"],
   ])("imports nothing from a table of %s", (_, text, region) => {
     expect(listPatterns(text, region)).toEqual([]);
+  });
+
+  it.each([
+    ["customer numbers", "4023411;3012345678\n89123411;15123456789"],
+    ["amounts with thousands separators", "1.234.567;3012345678\n2.345.678;15123456789"],
+    ["dates with times", "04.01.26 10:22;3012345678\n05.01.26 11:40;15123456789"],
+    ["titled ids", "Kunde;Rufnummer\n3087654321;3012345678\n8912345678;15123456789"],
+  ])("prefers German numbers without their 0 to %s", (_, text) => {
+    expect(listPatterns(text, "DE")).toEqual(["+493012345678", "+4915123456789"]);
+  });
+
+  it("takes the callers from a call log, and not the number that they called", () => {
+    const text = "+12125550100,3125550111\n+12125550100,4155550122";
+
+    expect(listPatterns(text)).toEqual(EXPECTED_PATTERNS);
+  });
+
+  it("takes every column of a wrapped list, also one with a mistyped number", () => {
+    const text = "3125550111,4155550122\n6465550133,41555O";
+
+    expect(listPatterns(text)).toEqual([...EXPECTED_PATTERNS, "+16465550133"]);
+  });
+
+  it("takes a landline number that is shorter than a mobile one from a single line", () => {
+    expect(listPatterns("27123456, 628123456", "LU")).toEqual(["+35227123456", "+352628123456"]);
   });
 
   it("keeps a short code in the number column", () => {
@@ -60,6 +98,7 @@ describe("numbers that a spreadsheet changed", () => {
     ["IT", "212345678", "+390212345678"],
     ["GB", "13125550111", "+13125550111"],
     ["DE", "4915123456789", "+4915123456789"],
+    ["US", "4520123456", "+14520123456"],
     ["IN", "9118001234", "+919118001234"],
   ])("restores the lost + or 0 in %s: %s", (region, text, expected) => {
     expect(listPatterns(text, region)).toEqual([expected]);
@@ -77,6 +116,10 @@ describe("reporting", () => {
     ["a mistyped first row", "312555O111\n4155550122", 1],
     ["a row without a number", "A,3125550111\nB,\nC,4155550122", 2],
     ["a total", "A,3125550111\nB,4155550122\nTotal,7281100233", 3],
+    ["a count above the header", "Entries,250\nname,number\nA,3125550111", 1],
+    ["a short code above the header", "Bank,1925\nname,number\nA,3125550111", 1],
+    ["a count below the list", "A,3125550111\nB,4155550122\nRows,120", 3],
+    ["a second column of bare numbers", "Phone 1,Phone 2\n3125550111,4155550122", 2],
     ["a timestamp among numbers", "3125550111\n1760000000000", 2],
     ["a row after a two-line note", '3125550111,"Loans\nand cars"\nnone,B', 3],
     ["a second column of numbers", "from,to\n+13125550111,+14155550122", 2],
