@@ -41,7 +41,7 @@ const callSchema = z.discriminatedUnion("direction", [
 const contactSchema = z.object({
   id: z.string(),
   name: z.string().default(""),
-  numbers: z.array(z.string()),
+  numbers: z.array(z.string()).default([]),
   groupIds: z.array(z.string()).default([]),
 });
 

@@ -2,6 +2,7 @@ import type { CallNote } from "@/lib/history/types";
 import { getLicenseStatus } from "@/lib/license/status";
 import { isEmergencyNumber, isMmiCode } from "@/lib/phone/exempt-numbers";
 import { isNormalizedShortCode } from "@/lib/phone/normalize";
+import { hasLostPrefixSymbols } from "@/lib/phone/typed-prefix";
 import type { Call } from "@/lib/rules/engine/call-context";
 import { isPaused } from "@/lib/settings/pause";
 import type { Configuration } from "@/lib/storage/types";
@@ -32,6 +33,8 @@ export function findExemption(call: Call, { settings, license }: Configuration):
     findNumberExemption(call) ??
     findNumberExemption({ direction: call.direction, number: call.dialString });
   if (numberExemption) return numberExemption;
+  // The prefix could not be restored, so any redirect would dial a wrong number.
+  if (hasLostPrefixSymbols(call.dialString, call.homeRegion)) return "serviceCode";
   if (getLicenseStatus(license, settings.firstRunAt, call.startedAt) === "expired") {
     return "trialExpired";
   }

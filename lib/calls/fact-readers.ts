@@ -1,13 +1,12 @@
 import { EMPTY_NUMBER_ACTIVITY } from "@/lib/history/number-activity";
 import { isInternationalNumber } from "@/lib/phone/region";
+import { mayHaveLostPrefixSymbols } from "@/lib/phone/typed-prefix";
 import type { Call } from "@/lib/rules/engine/call-context";
 import { listActiveRules } from "@/lib/rules/engine/evaluate-rules";
 import type { FactReaders } from "@/lib/rules/engine/facts";
 import type { Rule, RuleDefinition } from "@/lib/rules/types";
 import { createReading, createUnavailableReading, mapReading } from "@/lib/services/reading";
 import type { CallServices } from "@/lib/services/types";
-
-import { mayHaveLostPrefixSymbols } from "./parse-call";
 
 export function listNamedContactIds(rules: readonly RuleDefinition[]): string[] {
   const contactIds = new Set<string>();

@@ -39,7 +39,7 @@ export function addEventToSegment(segment: Segment | undefined, event: CallEvent
   };
 }
 
-export const isWellFormedEvent: Validator = (value) =>
+const isWellFormedEvent: Validator = (value) =>
   isRecord(value) &&
   typeof value.id === "string" &&
   typeof value.at === "string" &&

@@ -19,9 +19,6 @@ import {
 import { addCallToActivity } from "./number-activity";
 import type { CallEvent } from "./types";
 
-/** A second delivery follows the first within seconds, so only the latest events are compared. */
-const DUPLICATE_WINDOW_SIZE = 32;
-
 export async function readHistoryPage(
   context: StorageContext,
   cursor: number | null,
@@ -33,11 +30,6 @@ export async function readHistoryPage(
   const start = Math.max(end - size, firstSequence);
   const events = await readEvents(context, listRange(start, end).reverse(), isValid);
   return { events: [...events.values()], nextCursor: start > firstSequence ? start : null };
-}
-
-export async function isRecentlyLogged(context: StorageContext, id: string): Promise<boolean> {
-  const { events } = await readHistoryPage(context, null, DUPLICATE_WINDOW_SIZE);
-  return events.some((event) => event.id === id);
 }
 
 export async function stageEvents(context: StorageContext, events: CallEvent[]): Promise<Change> {

@@ -19,7 +19,7 @@ export function getCallingCode(region: RegionCode): string {
 }
 
 /** False for a region that shares another's calling code, such as Canada or Jersey. */
-export function isMainRegion(region: RegionCode): boolean {
+function isMainRegion(region: RegionCode): boolean {
   return metadata.country_calling_codes[getCallingCode(region)]?.[0] === region;
 }
 

@@ -10,7 +10,7 @@ import { getValueOrDefault } from "@/lib/services/reading";
 import { insertDraft } from "./draft";
 import { createReplayContexts, isReplayable, type ReplaySource } from "./replay-contexts";
 
-export const MAX_REPLAYED_CALL_COUNT = 200;
+const MAX_REPLAYED_CALL_COUNT = 200;
 /** With hundreds of rules, an uninterrupted replay would freeze the editor and delay a real call. */
 const CALLS_PER_BATCH = 20;
 
@@ -44,6 +44,10 @@ function dependsOnUnknownValue({ isMatch, isIndeterminate, results }: RuleEvalua
   return isIndeterminate || (!isMatch && lacksSim);
 }
 
+function hasIndeterminateRule({ evaluations }: Decision): boolean {
+  return evaluations.some(({ isIndeterminate }) => isIndeterminate);
+}
+
 /** Returns the new outcome, "unknown", or null when the draft changes nothing. */
 async function replayCall(draft: Rule, rules: Rule[], context: CallContext) {
   const draftEvaluation = await evaluateRule(draft, context, true);
@@ -53,14 +57,15 @@ async function replayCall(draft: Rule, rules: Rule[], context: CallContext) {
   const withDraft = await evaluateRules(rules, context);
   const { evaluations } = withDraft;
   if (!evaluations.some(({ rule }) => rule === draft)) return null;
-  if (isDraftUnknown || evaluations.some(({ isIndeterminate }) => isIndeterminate))
-    return "unknown";
+  if (isDraftUnknown || hasIndeterminateRule(withDraft)) return "unknown";
 
   // A rule that did not match has no effect, so only the others need evaluating again.
   const unmatchedRules = new Set(evaluations.flatMap((item) => (item.isMatch ? [] : item.rule)));
   const otherRules = rules.filter((rule) => rule !== draft && !unmatchedRules.has(rule));
   const withoutDraft = await evaluateRules(otherRules, context);
-  return isSameEffect(withDraft, withoutDraft) ? null : withDraft.outcome;
+  if (!isSameEffect(withDraft, withoutDraft)) return withDraft.outcome;
+  // The draft may have cut off a later rule that would have decided the call.
+  return hasIndeterminateRule(withoutDraft) ? "unknown" : null;
 }
 
 /** Runs past calls through the engine with and without the draft. `ruleId` is null for a new rule. */

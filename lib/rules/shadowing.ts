@@ -55,25 +55,28 @@ function doesMatchImply(later: Rule, earlier: Rule): boolean {
     : later.conditions.every((condition) => doConditionsImplyRule([condition], earlier));
 }
 
+function hasAction({ actions }: Rule, ...types: ActionType[]): boolean {
+  return actions.some(({ type }) => types.includes(type));
+}
+
 /** Whether a match of `earlier` leaves none of the actions of `later` any effect. */
 function doesOverrideActions(earlier: Rule, later: Rule): boolean {
-  const hasAction = (...types: ActionType[]) => earlier.actions.some((a) => types.includes(a.type));
   if (earlier.stopAfterMatch) return true;
   // An outgoing block can be overridden by an allow above it, which lets evaluation continue.
-  if (earlier.direction === "incoming" && hasAction("block", "reject", "allow")) {
+  if (earlier.direction === "incoming" && hasAction(earlier, "block", "reject", "allow")) {
     return later.actions.every(({ type }) => VERDICT_TYPES.includes(type));
   }
   if (later.stopAfterMatch) return false;
 
   return later.actions.every(({ type }) => {
-    if (type === "chooseSim" || type === "chooseLastUsedSim") return hasAction("chooseSim");
-    if (type === "block") return hasAction("allow", "block");
-    return type !== "logOnly" && hasAction(type);
+    if (type === "chooseSim" || type === "chooseLastUsedSim")
+      return hasAction(earlier, "chooseSim");
+    if (type === "block") return hasAction(earlier, "allow", "block");
+    return type !== "logOnly" && hasAction(earlier, type);
   });
 }
 
 function endsOutgoingCalls(earlier: Rule, rulesAbove: readonly Rule[]): boolean {
-  const hasAction = (rule: Rule, type: ActionType) => rule.actions.some((a) => a.type === type);
   return hasAction(earlier, "block") && !rulesAbove.some((rule) => hasAction(rule, "allow"));
 }
 

@@ -1,12 +1,7 @@
 import { readActivity } from "@/lib/history/activity-index";
 import { addCallToActivity } from "@/lib/history/number-activity";
 import { evictSegments, isPurgeDue, purgeHistory } from "@/lib/history/purge";
-import {
-  clearHistory,
-  isRecentlyLogged,
-  readHistoryPage,
-  stageEvents,
-} from "@/lib/history/repository";
+import { clearHistory, readHistoryPage, stageEvents } from "@/lib/history/repository";
 import type { CallEvent } from "@/lib/history/types";
 import type { CallControl } from "@/lib/services/call-control";
 import type { KeyValueStorage, PrivateFiles } from "@/lib/services/storage";
@@ -64,7 +59,6 @@ export function createDatabase(options: DatabaseOptions): Database {
   }
 
   async function writeCall(event: CallEvent, hitSpamPattern: string | null): Promise<void> {
-    if (await isRecentlyLogged(context, event.id)) return;
     const changes = [await stageEvents(context, [event])];
     const hit = hitSpamPattern === null ? null : await spam.stageHit(hitSpamPattern, event.at);
     await commitChanges(values, hit ? [...changes, hit] : changes);

@@ -66,7 +66,7 @@ export interface Database {
   getNumberActivity(number: string): Promise<NumberActivity>;
   /**
    * Appends the event, updates the number's activity and counts the hit, in one transaction.
-   * A repeated delivery of the event changes nothing. A failure also leaves a notice for the user.
+   * A failure also leaves a notice for the user.
    */
   recordCall(event: CallEvent, hitSpamPattern: string | null): Promise<void>;
   updateSettings(update: SettingsUpdate): Promise<void>;

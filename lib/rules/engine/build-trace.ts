@@ -8,7 +8,7 @@ import type { Decision } from "./decision";
 import type { RuleEvaluation } from "./evaluate-rule";
 
 /** In characters of JSON. A trace is stored with every call. */
-export const MAX_TRACE_LENGTH = 2_000;
+const MAX_TRACE_LENGTH = 2_000;
 const MAX_LABEL_LENGTH = 80;
 const MAX_CONDITIONS_PER_RULE_TRACE = 6;
 const MAX_UNMATCHED_RULE_COUNT = 3;

@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
 import { MIN_REPEAT_INTERVAL_MS } from "@/constants/limits";
+import { isNumeric } from "@/lib/phone/characters";
 import { matchesPattern } from "@/lib/phone/pattern";
 import { isNumberFromRegion } from "@/lib/phone/region";
 import type { ConditionOfType, ConditionType } from "@/lib/rules/types";
@@ -162,11 +163,14 @@ export const CONDITION_EVALUATORS: {
   },
 
   regionIs: {
-    factNames: [],
-    evaluate: ({ regionCodes }, { call: { number } }) =>
-      createReading(
-        number !== null && regionCodes.some((region) => isNumberFromRegion(number, region)),
-      ),
+    factNames: ["isInternational"],
+    // A range that several countries share, such as +1 800, is from the home country.
+    evaluate: ({ regionCodes }, { call: { number, homeRegion }, facts }) =>
+      mapReading(facts.get("isInternational"), (isInternational) => {
+        if (number === null || !isNumeric(number)) return false;
+        if (!isInternational) return regionCodes.includes(homeRegion);
+        return regionCodes.some((region) => isNumberFromRegion(number, region));
+      }),
   },
 
   callerVerificationFailed: {

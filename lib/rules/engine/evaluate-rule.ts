@@ -52,7 +52,7 @@ function createResult(
 }
 
 /** Other causes, such as a withheld permission, make a condition false for certain. */
-export function isValueUnknown({ unavailableCause }: ConditionResult): boolean {
+function isValueUnknown({ unavailableCause }: ConditionResult): boolean {
   return unavailableCause === "readFailed" || unavailableCause === "notRecorded";
 }
 

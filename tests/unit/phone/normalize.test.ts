@@ -2,8 +2,8 @@ import { describe, expect, it } from "vitest";
 
 import { formatCopiedNumber } from "@/lib/phone/auto-format";
 import { isHiddenCallerId } from "@/lib/phone/caller-id";
-import { isEmergencyNumber, isMmiCode, isShortCode } from "@/lib/phone/exempt-numbers";
-import { normalizePhoneNumber } from "@/lib/phone/normalize";
+import { isEmergencyNumber, isMmiCode } from "@/lib/phone/exempt-numbers";
+import { isNormalizedShortCode, normalizePhoneNumber } from "@/lib/phone/normalize";
 
 describe("normalizePhoneNumber", () => {
   it.each([
@@ -78,8 +78,8 @@ describe("numbers that rules never touch", () => {
     ["DE", "116117", true],
     ["AU", "131114", false],
     ["NL", "0612345678", false],
-  ])("isShortCode in %s for %s is %s", (region, input, expected) => {
-    expect(isShortCode(input, region)).toBe(expected);
+  ])("in %s, whether %s is a short code: %s", (region, input, expected) => {
+    expect(isNormalizedShortCode(normalizePhoneNumber(input, region))).toBe(expected);
   });
 
   it.each([

@@ -3,9 +3,10 @@ import { expect, it } from "vitest";
 
 import { formatCopiedNumber } from "@/lib/phone/auto-format";
 import { isHiddenCallerId } from "@/lib/phone/caller-id";
-import { isEmergencyNumber, isMmiCode, isShortCode } from "@/lib/phone/exempt-numbers";
+import { isEmergencyNumber, isMmiCode } from "@/lib/phone/exempt-numbers";
 import { formatDialString, formatPattern } from "@/lib/phone/format";
 import { addHidePrefix, HIDE_PREFIXES } from "@/lib/phone/hide-prefix";
+import { normalizePhoneNumber } from "@/lib/phone/normalize";
 import { listCandidatePatterns, matchesPattern, parsePattern } from "@/lib/phone/pattern";
 import { getNumberRegion, isInternationalNumber, isNumberFromRegion } from "@/lib/phone/region";
 import { listRegions } from "@/lib/phone/region-names";
@@ -68,7 +69,7 @@ const TEXT_FUNCTIONS = [
   isInternationalNumber,
   isMmiCode,
   isNumberFromRegion,
-  isShortCode,
+  normalizePhoneNumber,
   listCandidatePatterns,
   parsePattern,
   (text, homeRegion) => addHidePrefix(text, "141", homeRegion),

@@ -78,6 +78,16 @@ describe("replayDraft", () => {
     expect(result).toMatchObject({ changes: [], unknownEvents: [strangerCall] });
   });
 
+  it("reports a call as unknown when a rule that the draft cuts off might have blocked it", async () => {
+    const draft = buildIncomingRule(ANY_CALL, "allow", { stopAfterMatch: true });
+
+    const result = await replay(draft, [strangerCall], {
+      rules: [buildIncomingRule(WIFI, "block")],
+    });
+
+    expect(result).toMatchObject({ changes: [], unknownEvents: [strangerCall] });
+  });
+
   it("judges a repeat call by the calls before it", async () => {
     const firstCall = buildCallEvent({ at: "2027-01-11T10:00:00.000Z" });
     const secondCall = buildCallEvent({ at: "2027-01-11T10:02:00.000Z" });

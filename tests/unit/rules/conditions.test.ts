@@ -50,7 +50,11 @@ describe("conditions", () => {
     ["repeatCaller", "a call 15 s ago", withActivity({ incomingTimes: [MONDAY_10_00 - 15_000] })],
     ["recentlyDialed", "6 days ago", withActivity({ lastDialedAt: MONDAY_10_00 - 6 * DAY_MS })],
     ["internationalNumber", "a foreign number", { facts: { isInternational: true } }],
-    ["regionIs", "a French number", { call: { number: "+33199001234" } }],
+    [
+      "regionIs",
+      "a French number",
+      { call: { number: "+33199001234" }, facts: { isInternational: true } },
+    ],
     ["callerVerificationFailed", "a failed check", { call: { verificationStatus: "failed" } }],
   ])("%s is true for %s", async (type, _, contextOptions) => {
     const result = await evaluateSingleCondition(buildCondition(type), contextOptions);

@@ -1,0 +1,45 @@
+import { describe, expect, it, vi } from "vitest";
+
+import { setPermission } from "@/dev/fakes/device-state";
+import { buildCondition } from "@/tests/support/builders";
+import {
+  buildIncomingRule,
+  installFakeTimers,
+  setUpPhone,
+  STRANGER_NUMBER,
+} from "@/tests/support/call-phone";
+
+const CONTACTS_ONLY_RULE = buildIncomingRule([buildCondition("notInContacts")], "reject");
+const BLOCK_ALL_RULE = buildIncomingRule([buildCondition("anyCall")], "block");
+
+installFakeTimers();
+
+describe("notifications", () => {
+  it.each([
+    [false, []],
+    [true, [{ title: "Call from +31 20 555 0142 blocked" }]],
+  ])(
+    "with notifyBlockedCalls %s, a blocked call posts %j",
+    async (notifyBlockedCalls, expected) => {
+      const setup = { rules: [BLOCK_ALL_RULE], settings: { notifyBlockedCalls } };
+      const { phone, receive } = await setUpPhone(setup);
+
+      await receive(STRANGER_NUMBER);
+
+      expect(phone.device.getState().notifications).toMatchObject(expected);
+    },
+  );
+
+  it("reports a lost permission on the first call only", async () => {
+    const { phone, receive } = await setUpPhone({ rules: [CONTACTS_ONLY_RULE] });
+    const showNotification = vi.spyOn(phone.services.notifications, "showNotification");
+    setPermission(phone.device, "contacts", "denied");
+
+    await receive(STRANGER_NUMBER);
+    await receive(STRANGER_NUMBER);
+
+    expect(showNotification).toHaveBeenCalledExactlyOnceWith(
+      expect.objectContaining({ body: "Ringrule needs contacts access. Tap to fix it." }),
+    );
+  });
+});
