@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { ed25519 } from "@noble/curves/ed25519.js";
+import * as ed25519 from "@noble/ed25519";
 import { hex } from "@scure/base";
 
 import { SERIAL_BYTE_COUNT, signUnlockCode } from "@/lib/license/unlock-code";

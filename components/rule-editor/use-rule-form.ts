@@ -1,12 +1,12 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
-import { type Resolver, useForm, useWatch } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 
 import { useSettingsStore } from "@/hooks/use-stores";
 import { suggestRuleName } from "@/lib/rules/name-suggestion";
-import { createRuleSchema } from "@/lib/rules/schema";
 import type { RuleDefinition } from "@/lib/rules/types";
 import type { CallDirection } from "@/lib/services/call-control";
+
+import { createRuleResolver } from "./rule-resolver";
 
 const VALIDATED_FIELD_NAMES = ["name", "conditions", "actions"] as const;
 
@@ -14,8 +14,7 @@ export function useRuleForm(initialValues: RuleDefinition) {
   const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
   const { control, formState, handleSubmit, setValue, trigger } = useForm<RuleDefinition>({
     defaultValues: initialValues,
-    // The schema also accepts input that omits defaulted fields, which the form never does.
-    resolver: zodResolver(createRuleSchema(homeRegion)) as Resolver<RuleDefinition>,
+    resolver: createRuleResolver(homeRegion),
     mode: "onChange",
   });
   const values = useWatch({ control }) as RuleDefinition;

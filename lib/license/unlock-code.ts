@@ -1,5 +1,9 @@
-import { ed25519 } from "@noble/curves/ed25519.js";
+import * as ed25519 from "@noble/ed25519";
+import { sha512 } from "@noble/hashes/sha2.js";
 import { base32crockford, hex } from "@scure/base";
+
+// The library's default hash needs WebCrypto, which Hermes lacks.
+ed25519.hashes.sha512 = sha512;
 
 /** With the 64-byte signature this makes 70 bytes: exactly 112 Base32 characters. */
 export const SERIAL_BYTE_COUNT = 6;

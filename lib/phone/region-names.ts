@@ -1,4 +1,4 @@
-import { countries } from "countries-list";
+import regionNames from "countries-list/minimal/countries.en.min.json";
 import { getCountries } from "libphonenumber-js/core";
 
 import { metadata, parsePartialNumber } from "@/lib/phone/library";
@@ -11,7 +11,7 @@ export interface RegionListItem {
 }
 
 export function getRegionName(region: RegionCode): string {
-  return countries[region].name;
+  return regionNames[region];
 }
 
 /** Undefined when the normalized number or range could be in several regions, or in none. */

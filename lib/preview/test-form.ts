@@ -1,7 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
 import { getISODay } from "date-fns/getISODay";
-import { parse } from "date-fns/parse";
 
 import type { CallEvent } from "@/lib/history/types";
 import { formatPhoneNumber } from "@/lib/phone/format";
@@ -42,7 +41,8 @@ export function getWeekTime(epochMs: number): WeekTime {
 /** The time on the nearest such weekday, today included. */
 export function resolveWeekTime({ dayOfWeek, time }: WeekTime, currentEpochMs: number): number {
   const dayCount = (dayOfWeek - getISODay(currentEpochMs) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  return parse(time, TIME_FORMAT, addDays(currentEpochMs, dayCount)).getTime();
+  const [hours = 0, minutes = 0] = time.split(":").map(Number);
+  return addDays(currentEpochMs, dayCount).setHours(hours, minutes, 0, 0);
 }
 
 export function createTestForm(direction: CallDirection): TestForm {

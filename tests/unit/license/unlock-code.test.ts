@@ -1,4 +1,4 @@
-import { ed25519 } from "@noble/curves/ed25519.js";
+import * as ed25519 from "@noble/ed25519";
 import { hex } from "@scure/base";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
