@@ -4,5 +4,4 @@ export const LONG_LIST_PROPS = {
   maxToRenderPerBatch: 6,
   windowSize: 5,
   keyboardShouldPersistTaps: "handled",
-  keyboardDismissMode: "on-drag",
 } as const;
