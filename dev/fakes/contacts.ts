@@ -9,6 +9,7 @@ interface ContactIndex {
   region: RegionCode;
   contactsByNumber: Map<string, DeviceContact[]>;
   contactIds: Set<string>;
+  contactCountsByGroup: Map<string, number>;
 }
 
 /** Keyed by the `contacts` array, which the store replaces on every change. */
@@ -19,13 +20,18 @@ function getContactIndex({ contacts, region }: DeviceState): ContactIndex {
   if (cachedIndex?.region === region) return cachedIndex;
 
   const contactsByNumber = new Map<string, DeviceContact[]>();
+  const contactCountsByGroup = new Map<string, number>();
   for (const contact of contacts) {
+    for (const id of contact.groupIds) {
+      contactCountsByGroup.set(id, (contactCountsByGroup.get(id) ?? 0) + 1);
+    }
     const numbers = contact.numbers.map((number) => normalizePhoneNumber(number, region));
     for (const number of new Set(numbers)) {
       contactsByNumber.set(number, [...(contactsByNumber.get(number) ?? []), contact]);
     }
   }
-  const index = { region, contactsByNumber, contactIds: new Set(contacts.map(({ id }) => id)) };
+  const contactIds = new Set(contacts.map(({ id }) => id));
+  const index = { region, contactsByNumber, contactIds, contactCountsByGroup };
   contactIndexes.set(contacts, index);
   return index;
 }
@@ -60,10 +66,10 @@ export function createFakeContacts(device: Device): ContactsService {
           .sort((first, second) => first.name.localeCompare(second.name)),
       ),
     listGroups: () =>
-      readDevice(device, "contacts", ({ contacts, groups }) =>
-        groups.map((group) => ({
+      readDevice(device, "contacts", (state) =>
+        state.groups.map((group) => ({
           ...group,
-          contactCount: contacts.filter(({ groupIds }) => groupIds.includes(group.id)).length,
+          contactCount: getContactIndex(state).contactCountsByGroup.get(group.id) ?? 0,
         })),
       ),
     findContactsByNumber: (number) =>
