@@ -68,6 +68,7 @@ export const HistoryList = memo(function HistoryList({
   return (
     <FlatList
       {...LONG_LIST_PROPS}
+      testID="history-list"
       ref={listRef}
       data={items}
       renderItem={renderItem}

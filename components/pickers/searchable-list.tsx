@@ -51,6 +51,7 @@ export function SearchableList<Item>({
       />
       <FlatList
         {...LONG_LIST_PROPS}
+        testID="searchable-list"
         data={[...matches.filter(isPinned), ...matches.filter((item) => !isPinned(item))]}
         keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}

@@ -63,6 +63,7 @@ export function RuleList({ direction, rules, header }: RuleListProps) {
   return (
     <DraggableFlatList
       {...LONG_LIST_PROPS}
+      testID="rule-list"
       {...scrollGestureProps}
       data={rules}
       keyExtractor={({ id }) => id}

@@ -36,6 +36,7 @@ const EntryRows = memo(function EntryRows({ entries, totalCount, query, onEdit }
   return (
     <FlatList
       {...LONG_LIST_PROPS}
+      testID="spam-list"
       ref={listRef}
       data={entries}
       renderItem={({ item }) => <SpamEntryRow entry={item} onPress={onEdit} />}

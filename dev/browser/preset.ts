@@ -1,4 +1,5 @@
 import type { DeviceState } from "../fakes/device-state";
+import type { FULL_DATA_SIZES } from "../full-data";
 
 export const DATA_PRESETS = ["fresh", "onboarded", "sample", "full"] as const;
 export type DataPreset = (typeof DATA_PRESETS)[number];
@@ -7,10 +8,16 @@ export type DataPreset = (typeof DATA_PRESETS)[number];
 export interface Preset {
   data: DataPreset;
   device?: Partial<DeviceState>;
+  /** Varies the "full" preset. */
+  fullData?: { seed?: number; sizes?: Partial<typeof FULL_DATA_SIZES> };
 }
 
-export function buildPresetUrl(route: string, { data, device }: Preset): string {
-  const query = new URLSearchParams({ data, ...(device && { device: JSON.stringify(device) }) });
+export function buildPresetUrl(route: string, { data, device, fullData }: Preset): string {
+  const query = new URLSearchParams({
+    data,
+    ...(device && { device: JSON.stringify(device) }),
+    ...(fullData && { fullData: JSON.stringify(fullData) }),
+  });
   return `${route}${route.includes("?") ? "&" : "?"}${query}`;
 }
 
@@ -25,10 +32,10 @@ export function consumePreset(): Preset | null {
     throw new Error(`data must be one of ${DATA_PRESETS.join(", ")}, received "${dataParameter}"`);
   }
   const device = JSON.parse(url.searchParams.get("device") ?? "{}") as Partial<DeviceState>;
-  url.searchParams.delete("data");
-  url.searchParams.delete("device");
+  const fullData = JSON.parse(url.searchParams.get("fullData") ?? "{}") as Preset["fullData"];
+  for (const name of ["data", "device", "fullData"]) url.searchParams.delete(name);
   history.replaceState(null, "", url);
-  return { data, device };
+  return { data, device, fullData };
 }
 
 export function reloadWithPreset(data: DataPreset): void {

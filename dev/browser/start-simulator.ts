@@ -40,7 +40,7 @@ function createBrowserPhone(device: Partial<DeviceState>): FakePhone {
   });
 }
 
-async function installPreset({ data, device }: Preset): Promise<FakePhone> {
+async function installPreset({ data, device, fullData }: Preset): Promise<FakePhone> {
   await clearBrowserData();
   const permissions = buildPermissions(data === "fresh" ? PERMISSION_NAMES : []);
   const phone = createBrowserPhone({ ...SAMPLE_DEVICE_STATE, permissions, ...device });
@@ -49,7 +49,10 @@ async function installPreset({ data, device }: Preset): Promise<FakePhone> {
   if (data === "sample") await loadSampleData(phone);
   if (data === "full") {
     const nowMs = phone.services.clock.getEpochMs();
-    await loadFullData(phone, generateFullData(FULL_DATA_SEED, {}, nowMs));
+    await loadFullData(
+      phone,
+      generateFullData(fullData?.seed ?? FULL_DATA_SEED, fullData?.sizes, nowMs),
+    );
   }
   return phone;
 }
