@@ -7,9 +7,11 @@ import { Suspense, use } from "react";
 
 import { AppRoot } from "@/components/app-root";
 
+import { disableCoveredModals } from "./browser/covered-modals";
 import { startSimulator } from "./browser/start-simulator";
 import { SimulatorShell } from "./panel/simulator-shell";
 
+disableCoveredModals();
 const pendingPhone = startSimulator();
 
 function SimulatedApp() {

@@ -89,7 +89,7 @@ export function BottomSheet({
             {fullHeight ? (
               <View className="flex-1">{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled">
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
                 <View className={mergeClassNames("gap-2.5 px-4", footer ? "pb-1" : "pb-6")}>
                   {children}
                 </View>

@@ -43,7 +43,11 @@ export function Screen({
         {header}
         <View className="flex-1">
           {scrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.grow}
+            >
               <View
                 className={mergeClassNames(
                   "grow gap-2 px-4 pt-3",

@@ -103,7 +103,12 @@ export function HeadsUpLayer() {
   const alert = useNewAlert();
 
   return createPortal(
-    <View className="absolute left-2 right-2 top-9 gap-2" style={{ zIndex: LAYER_Z_INDEX }}>
+    <View
+      role="region"
+      aria-label="Notifications"
+      className="absolute left-2 right-2 top-9 gap-2"
+      style={{ zIndex: LAYER_Z_INDEX }}
+    >
       {question && (
         <HeadsUpCard icon="help" title={question.text} body={question.callDescription}>
           <Button pill variant="tonal" label="Yes" onPress={() => phone.answerQuestion(true)} />

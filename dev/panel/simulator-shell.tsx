@@ -32,7 +32,7 @@ export function SimulatorShell({ phone, children }: { phone: FakePhone; children
       <ServicesProvider services={phone.services}>
         <SafeAreaProvider>
           <StatusBar panelToggle={isWide ? undefined : panelToggle} />
-          <View className="flex-1">
+          <View role="main" className="flex-1">
             <View aria-hidden={isAppCovered} className="flex-1">
               {children}
             </View>

@@ -30,7 +30,7 @@ export function StatusBar({ panelToggle }: StatusBarProps) {
   const epochMs = useCurrentTime();
 
   return (
-    <View className="h-9 flex-row items-center bg-background px-5">
+    <View role="banner" className="h-9 flex-row items-center bg-background px-5">
       <View aria-hidden className="flex-1 flex-row items-center gap-1.5">
         <Text variant="secondary" color="foreground" className="font-medium">
           {format(epochMs, device.uses24HourClock ? "HH:mm" : "h:mm")}
