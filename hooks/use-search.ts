@@ -1,12 +1,12 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 
 import { buildSearchIndex, type SearchFields, searchItems } from "@/lib/search";
 
 import { useSettingsStore } from "./use-stores";
 
 /**
- * The items that match `searchText`, updated after the keystroke has been drawn. A null
- * `searchText` means that the search is closed, and no index is built.
+ * The items that match `searchText`. A null `searchText` means that the search is closed, and no
+ * index is built.
  */
 export function useSearch<Item>(
   items: Item[],
@@ -14,7 +14,7 @@ export function useSearch<Item>(
   getFields: (item: Item) => SearchFields,
 ): { matches: Item[]; query: string } {
   const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
-  const query = useDeferredValue(searchText?.trim() ?? "");
+  const query = searchText?.trim() ?? "";
   const isOpen = searchText !== null;
 
   const index = useMemo(

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { EmptyState, LoadingState, SectionLabel } from "@/components/ui";
 import { LONG_LIST_PROPS } from "@/constants/lists";
-import { useScrollReset } from "@/hooks/use-scroll-reset";
+import { useResultList } from "@/hooks/use-result-list";
 import { type DayHeader, insertDayHeaders } from "@/lib/history/days";
 import { filterEvents, type HistoryFilter } from "@/lib/history/filters";
 import type { CallEvent } from "@/lib/history/types";
@@ -35,8 +35,8 @@ export const HistoryList = memo(function HistoryList({
 }: HistoryListProps) {
   const router = useRouter();
   const [filter, setFilter] = useState<HistoryFilter>("all");
-  const listRef = useScrollReset<DayHeader | CallEvent>(query);
   const items = useMemo(() => insertDayHeaders(filterEvents(events, filter)), [events, filter]);
+  const resultListProps = useResultList(items, query);
   const openCall = useCallback(({ id }: CallEvent) => router.push(`/call/${id}`), [router]);
 
   function renderItem({ item }: { item: DayHeader | CallEvent }) {
@@ -68,9 +68,8 @@ export const HistoryList = memo(function HistoryList({
   return (
     <FlatList
       {...LONG_LIST_PROPS}
+      {...resultListProps}
       testID="history-list"
-      ref={listRef}
-      data={items}
       renderItem={renderItem}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { EmptyState, SearchField } from "@/components/ui";
 import { LONG_LIST_PROPS } from "@/constants/lists";
+import { useResultList } from "@/hooks/use-result-list";
 import { foldText } from "@/lib/text";
 
 interface SearchableListProps<Item> {
@@ -40,6 +41,10 @@ export function SearchableList<Item>({
     .filter(({ text }) => words.every((word) => text.includes(word)))
     .map(({ item }) => item);
   const isPinned = (item: Item) => pinnedKeys.has(getKey(item));
+  const resultListProps = useResultList(
+    [...matches.filter(isPinned), ...matches.filter((item) => !isPinned(item))],
+    searchText,
+  );
 
   return (
     <View className="flex-1 gap-1.5">
@@ -51,9 +56,8 @@ export function SearchableList<Item>({
       />
       <FlatList
         {...LONG_LIST_PROPS}
+        {...resultListProps}
         testID="searchable-list"
-        data={[...matches.filter(isPinned), ...matches.filter((item) => !isPinned(item))]}
-        keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<>{words.length === 0 && header}</>}

@@ -18,6 +18,7 @@ import { useRuleCommands } from "./use-rule-commands";
 
 /** Leaves shorter vertical moves to the scroll view, and horizontal ones to the swipe. */
 const DRAG_START_DISTANCE = 10;
+const CARDS_PER_SCREEN = 7;
 
 interface RuleListProps {
   direction: CallDirection;
@@ -65,6 +66,7 @@ export function RuleList({ direction, rules, header }: RuleListProps) {
       {...LONG_LIST_PROPS}
       testID="rule-list"
       {...scrollGestureProps}
+      initialNumToRender={CARDS_PER_SCREEN}
       data={rules}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}

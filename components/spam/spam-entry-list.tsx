@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { EmptyState, SearchField, SectionLabel } from "@/components/ui";
 import { LONG_LIST_PROPS } from "@/constants/lists";
 import { FLOATING_BUTTON_CLEARANCE } from "@/constants/theme";
-import { useScrollReset } from "@/hooks/use-scroll-reset";
+import { useResultList } from "@/hooks/use-result-list";
 import { useSearch } from "@/hooks/use-search";
 import type { SearchFields } from "@/lib/search";
 import type { SpamEntry } from "@/lib/spam/types";
@@ -29,16 +29,15 @@ interface EntryRowsProps extends SpamEntryListProps {
 }
 
 const EntryRows = memo(function EntryRows({ entries, totalCount, query, onEdit }: EntryRowsProps) {
-  const listRef = useScrollReset<SpamEntry>(query);
+  const resultListProps = useResultList(entries, query);
   const total = formatCount(totalCount, "entry", "entries");
   const isFiltered = entries.length < totalCount;
 
   return (
     <FlatList
       {...LONG_LIST_PROPS}
+      {...resultListProps}
       testID="spam-list"
-      ref={listRef}
-      data={entries}
       renderItem={({ item }) => <SpamEntryRow entry={item} onPress={onEdit} />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

@@ -8,18 +8,22 @@ import { formatCount } from "@/lib/text";
 
 export const SPAM_ROW_CLASS_NAME = "min-h-[68px] border-b border-border px-5";
 
-interface PatternRowProps extends Omit<ListRowProps, "title"> {
+interface PatternRowProps extends Partial<ListRowProps> {
   entry: Pick<SpamEntry, "normalized" | "isRange" | "note">;
 }
 
 /** A number or range with its note, in the spam list and in an import preview. */
-export function PatternRow({ entry, ...props }: PatternRowProps) {
+export function PatternRow({
+  entry,
+  title = formatPattern(entry.normalized),
+  ...props
+}: PatternRowProps) {
   return (
     <ListRow
       className={SPAM_ROW_CLASS_NAME}
       icon={entry.isRange ? "emergency" : "phone-disabled"}
       tone={entry.isRange ? "accent" : "danger"}
-      title={formatPattern(entry.normalized)}
+      title={title}
       subtitle={
         entry.note !== null && (
           <Text variant="secondary" numberOfLines={2}>
@@ -38,10 +42,12 @@ interface SpamEntryRowProps {
 }
 
 export const SpamEntryRow = memo(function SpamEntryRow({ entry, onPress }: SpamEntryRowProps) {
-  const labelParts = [formatPattern(entry.normalized), entry.note, formatCount(entry.hits, "hit")];
+  const title = formatPattern(entry.normalized);
+  const labelParts = [title, entry.note, formatCount(entry.hits, "hit")];
   return (
     <PatternRow
       entry={entry}
+      title={title}
       aria-label={labelParts.filter(Boolean).join(", ")}
       accessibilityHint="Edit or delete"
       trailing={

@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
+import { memo } from "react";
 import { View } from "react-native";
 
 import { RuleSummary } from "@/components/rules/rule-summary";
@@ -52,7 +53,7 @@ function SuggestedRuleCard(props: { definition: RuleDefinition; className?: stri
 }
 
 /** Says why listed numbers still ring, with the one tap that fixes it. Nothing when they don't. */
-export function SpamRuleNotice({ className }: { className?: string }) {
+export const SpamRuleNotice = memo(function SpamRuleNotice({ className }: { className?: string }) {
   const router = useRouter();
   const rules = useRulesStore((state) => state.rules);
   const license = useLicenseStatus();
@@ -86,4 +87,4 @@ export function SpamRuleNotice({ className }: { className?: string }) {
       onAction={() => router.push("/purchase")}
     />
   );
-}
+});

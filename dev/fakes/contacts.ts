@@ -8,32 +8,39 @@ import { readDevice } from "./read-device";
 interface ContactIndex {
   region: RegionCode;
   contactsByNumber: Map<string, DeviceContact[]>;
-  contactIds: Set<string>;
-  contactCountsByGroup: Map<string, number>;
 }
 
 /** Keyed by the `contacts` array, which the store replaces on every change. */
 const contactIndexes = new WeakMap<DeviceContact[], ContactIndex>();
+const groupCounts = new WeakMap<DeviceContact[], Map<string, number>>();
 
 function getContactIndex({ contacts, region }: DeviceState): ContactIndex {
   const cachedIndex = contactIndexes.get(contacts);
   if (cachedIndex?.region === region) return cachedIndex;
 
   const contactsByNumber = new Map<string, DeviceContact[]>();
-  const contactCountsByGroup = new Map<string, number>();
   for (const contact of contacts) {
-    for (const id of contact.groupIds) {
-      contactCountsByGroup.set(id, (contactCountsByGroup.get(id) ?? 0) + 1);
-    }
     const numbers = contact.numbers.map((number) => normalizePhoneNumber(number, region));
     for (const number of new Set(numbers)) {
       contactsByNumber.set(number, [...(contactsByNumber.get(number) ?? []), contact]);
     }
   }
-  const contactIds = new Set(contacts.map(({ id }) => id));
-  const index = { region, contactsByNumber, contactIds, contactCountsByGroup };
+  const index = { region, contactsByNumber };
   contactIndexes.set(contacts, index);
   return index;
+}
+
+/** Apart from the number index, which parses every number and would delay the screens. */
+function countContactsByGroup(contacts: DeviceContact[]): Map<string, number> {
+  const cachedCounts = groupCounts.get(contacts);
+  if (cachedCounts) return cachedCounts;
+
+  const counts = new Map<string, number>();
+  for (const id of contacts.flatMap(({ groupIds }) => groupIds)) {
+    counts.set(id, (counts.get(id) ?? 0) + 1);
+  }
+  groupCounts.set(contacts, counts);
+  return counts;
 }
 
 export function findDeviceContacts(state: DeviceState, number: string): DeviceContact[] {
@@ -66,19 +73,20 @@ export function createFakeContacts(device: Device): ContactsService {
           .sort((first, second) => first.name.localeCompare(second.name)),
       ),
     listGroups: () =>
-      readDevice(device, "contacts", (state) =>
-        state.groups.map((group) => ({
+      readDevice(device, "contacts", ({ contacts, groups }) => {
+        const contactCounts = countContactsByGroup(contacts);
+        return groups.map((group) => ({
           ...group,
-          contactCount: getContactIndex(state).contactCountsByGroup.get(group.id) ?? 0,
-        })),
-      ),
+          contactCount: contactCounts.get(group.id) ?? 0,
+        }));
+      }),
     findContactsByNumber: (number) =>
       readDevice(device, "contacts", (state) =>
         findDeviceContacts(state, number).map(({ id, name, groupIds }) => ({ id, name, groupIds })),
       ),
     resolveContactIds: (storedIds) =>
       readDevice(device, "contacts", (state) => {
-        const { contactIds } = getContactIndex(state);
+        const contactIds = new Set(state.contacts.map(({ id }) => id));
         const idPairs = storedIds.map((id) => [id, state.mergedContactIds[id] ?? id] as const);
         return Object.fromEntries(idPairs.filter(([, currentId]) => contactIds.has(currentId)));
       }),

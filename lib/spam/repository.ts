@@ -19,7 +19,9 @@ interface NewHits {
   lastHitAt: string;
 }
 
-const getHitsKey = (pattern: string) => `spam-hits/${pattern}`;
+const HITS_KEY_PREFIX = "spam-hits/";
+
+const getHitsKey = (pattern: string) => HITS_KEY_PREFIX + pattern;
 const listPatterns = (entries: SpamEntry[]) => entries.map(({ normalized }) => normalized);
 const isNewHits = (value: unknown) =>
   isRecord(value) && Number.isInteger(value.count) && typeof value.lastHitAt === "string";
@@ -64,13 +66,15 @@ export function createSpamRepository(context: StorageContext) {
 
     await index.getValue();
     const storedEntries = await document.loadValidated(isValid);
-    const patterns = listPatterns(storedEntries);
-    const newHits = await readValidValues<NewHits>(context, patterns.map(getHitsKey), isNewHits);
+    // Few entries have new hits, so listing the keys is quicker than reading one for each entry.
+    const keys = await context.values.listKeys();
+    const hitsKeys = keys.filter((key) => key.startsWith(HITS_KEY_PREFIX));
+    const newHits = await readValidValues<NewHits>(context, hitsKeys, isNewHits);
     const entries = storedEntries.map((entry) => {
       const hits = newHits.get(getHitsKey(entry.normalized));
       return hits ? addHits(entry, hits) : entry;
     });
-    index.setValue(new Set(patterns));
+    index.setValue(new Set(listPatterns(entries)));
     setLoaded(entries, newHits.keys());
     return entries;
   }

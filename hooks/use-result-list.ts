@@ -1,0 +1,28 @@
+import { useEffect, useRef, useState } from "react";
+import type { FlatList } from "react-native";
+
+import { LONG_LIST_PROPS } from "@/constants/lists";
+
+const REMAINING_ROWS_DELAY_MS = 100;
+
+/** New results then update the mounted rows in place, which is cheaper than replacing them. */
+const getIndexKey = (_item: unknown, index: number) => String(index);
+
+/**
+ * `FlatList` props for the results of a search. When `query` changes, the list returns to its top
+ * and draws one screen of rows. The rest of its window follows when typing pauses.
+ */
+export function useResultList<Item>(items: readonly Item[], query: string) {
+  const ref = useRef<FlatList<Item>>(null);
+  const [drawnQuery, setDrawnQuery] = useState(query);
+
+  useEffect(() => {
+    if (query === drawnQuery) return;
+    ref.current?.scrollToOffset({ offset: 0, animated: false });
+    const timer = setTimeout(() => setDrawnQuery(query), REMAINING_ROWS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [query, drawnQuery]);
+
+  const data = query === drawnQuery ? items : items.slice(0, LONG_LIST_PROPS.initialNumToRender);
+  return { ref, data, keyExtractor: getIndexKey };
+}
