@@ -27,7 +27,8 @@ export function useAlwaysAllow(pattern: string, callerName: string) {
   });
 
   return {
-    isAllowed: existingRule !== undefined && isAllowRuleDecisive(existingRule, rules),
+    /** The rule that already lets this caller through. */
+    allowRule: existingRule && isAllowRuleDecisive(existingRule, rules) ? existingRule : null,
     mutation,
   };
 }

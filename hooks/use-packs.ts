@@ -1,12 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 
 import { downloadResource, readCachedResource } from "@/lib/packs/client";
 import { getImportedPackIds } from "@/lib/packs/imported-packs";
 import type { PackResource } from "@/lib/packs/resources";
 import { useServices } from "@/lib/services/context";
 
-import { useRulesStore, useSpamStore } from "./use-stores";
+import { useSpamList } from "./use-spam-list";
+import { useRulesStore } from "./use-stores";
 
 /** Shows the cached copy at once, and replaces it when the download succeeds. */
 export function usePackResource<Value>(resource: PackResource<Value>) {
@@ -31,8 +32,7 @@ export function usePackResource<Value>(resource: PackResource<Value>) {
 /** The stored rules and spam entries, and the packs that they belong to. */
 export function useImportedPacks() {
   const rules = useRulesStore((state) => state.rules);
-  const { entries: spamEntries, status, loadEntries } = useSpamStore();
-  useEffect(() => void loadEntries(), [loadEntries]);
+  const { entries: spamEntries, status } = useSpamList();
 
   const lists = useMemo(() => ({ rules, spamEntries }), [rules, spamEntries]);
   const importedPackIds = useMemo(() => getImportedPackIds(lists), [lists]);

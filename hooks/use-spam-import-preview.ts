@@ -5,6 +5,7 @@ import { yieldToEventLoop } from "@/lib/event-loop";
 import { useServices } from "@/lib/services/context";
 import { createImportPreview, readListText } from "@/lib/spam/import-preview";
 import { parseSpamListFileInChunks } from "@/lib/spam/list-file";
+import { getTimestamp } from "@/lib/storage/store-services";
 
 import { useImportCommands, useSettingsStore } from "./use-stores";
 
@@ -26,7 +27,7 @@ export function useSpamImportPreview() {
   async function previewList(sourceName: string, readText: () => Promise<string> | string) {
     await reportProgress(0);
     const result = await parseSpamListFileInChunks(await readText(), homeRegion, reportProgress);
-    const createdAt = new Date(clock.getEpochMs()).toISOString();
+    const createdAt = getTimestamp(clock);
     return { sourceName, preview: await createImportPreview(result, imports, createdAt) };
   }
 

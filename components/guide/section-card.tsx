@@ -10,7 +10,7 @@ const BODY_CLASSES = "text-[15px] leading-[22px] text-foreground/80";
 function NumberedStep({ number, text }: { number: number; text: string }) {
   return (
     <View accessible className="flex-row items-start gap-3">
-      <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-primary-tint">
+      <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-primary-tint px-2">
         <Text variant="chip" color="primary">
           {number}
         </Text>

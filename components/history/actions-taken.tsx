@@ -13,9 +13,16 @@ export function ActionsTaken({ event }: { event: CallEvent }) {
   return (
     <>
       <GroupedCard>
-        <ListRow icon={icon} tone={tone} title={label} subtitle={describeEffect(event, "past")} />
+        <ListRow
+          accessible
+          icon={icon}
+          tone={tone}
+          title={label}
+          subtitle={describeEffect(event, "past")}
+        />
         {event.dialedNumber !== null && (
           <ListRow
+            accessible
             icon="dialpad"
             tone="neutral"
             title={formatDialString(event.dialedNumber)}

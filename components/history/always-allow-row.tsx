@@ -1,27 +1,26 @@
+import { useRouter } from "expo-router";
 import { View } from "react-native";
 
-import { ListRow, useSnackbar } from "@/components/ui";
+import { ListRow } from "@/components/ui";
+import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { useAlwaysAllow } from "@/hooks/use-always-allow";
-import { getUserMessage } from "@/lib/user-error";
 
 export function AlwaysAllowRow({ pattern, callerName }: { pattern: string; callerName: string }) {
-  const { isAllowed, mutation } = useAlwaysAllow(pattern, callerName);
-  const { showSnackbar } = useSnackbar();
-
-  function allowCaller() {
-    mutation.mutate(undefined, {
-      onError: (error) => showSnackbar({ message: getUserMessage(error) }),
-    });
-  }
+  const router = useRouter();
+  const { allowRule, mutation } = useAlwaysAllow(pattern, callerName);
+  const showError = useErrorSnackbar();
 
   return (
     <View aria-live="polite">
-      {isAllowed ? (
+      {allowRule ? (
         <ListRow
+          chevron
           icon="check-circle"
           tone="success"
           title="Always allowed"
           subtitle="A rule at the top lets this number through"
+          accessibilityHint="Edit or delete the rule"
+          onPress={() => router.push(`/rule/${allowRule.id}`)}
         />
       ) : (
         <ListRow
@@ -31,7 +30,7 @@ export function AlwaysAllowRow({ pattern, callerName }: { pattern: string; calle
           title="Always allow this caller"
           subtitle="Puts an allow rule above the others"
           disabled={mutation.isPending}
-          onPress={allowCaller}
+          onPress={() => mutation.mutate(undefined, { onError: showError })}
         />
       )}
     </View>

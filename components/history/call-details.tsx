@@ -3,47 +3,42 @@ import { useState } from "react";
 
 import { SpamEntrySheet } from "@/components/spam/spam-entry-sheet";
 import { SpamRuleNotice } from "@/components/spam/spam-rule-notice";
-import {
-  Banner,
-  Button,
-  GroupedCard,
-  ListRow,
-  Screen,
-  SectionLabel,
-  StackHeader,
-} from "@/components/ui";
+import { Banner, Button, Screen, SectionLabel, StackHeader } from "@/components/ui";
 import { useSpamList } from "@/hooks/use-spam-list";
-import { useRulesStore, useSettingsStore } from "@/hooks/use-stores";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
+import { useSettingsStore } from "@/hooks/use-stores";
 import { canCreateRuleFrom, findEventPattern } from "@/lib/history/caller";
-import { formatEventNumber } from "@/lib/history/event-labels";
 import type { CallEvent } from "@/lib/history/types";
 import { formatPattern } from "@/lib/phone/format";
 import { coversPattern } from "@/lib/phone/pattern";
+import type { SpamEntry } from "@/lib/spam/types";
 
 import { ActionsTaken } from "./actions-taken";
-import { AlwaysAllowRow } from "./always-allow-row";
 import { CallSummary } from "./call-summary";
 import { CallTrace } from "./call-trace";
+import { NextTimeSection } from "./next-time-section";
 
 export function CallDetails({ event }: { event: CallEvent }) {
   const router = useRouter();
   const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
-  const decidingRule = useRulesStore((state) => state.rules.find(({ id }) => id === event.ruleId));
+  const isStacked = useStackedLayout();
   const { entries, status } = useSpamList();
-  const [isAddingEntry, setIsAddingEntry] = useState(false);
+  const [editedEntry, setEditedEntry] = useState<SpamEntry | "new" | null>(null);
 
   const callerPattern = event.direction === "incoming" ? findEventPattern(event, homeRegion) : null;
   const spamEntry = entries.find(
     ({ normalized }) => callerPattern !== null && coversPattern(normalized, callerPattern),
   );
 
-  const footer = canCreateRuleFrom(event, homeRegion) && (
+  const actions = canCreateRuleFrom(event, homeRegion) && (
     <>
       {spamEntry && (
         <Banner
           tone="neutral"
           icon="block"
           message={`In your spam list as ${formatPattern(spamEntry.normalized)}`}
+          actionLabel="Edit"
+          onAction={() => setEditedEntry(spamEntry)}
         />
       )}
       {callerPattern !== null && !spamEntry && (
@@ -52,7 +47,7 @@ export function CallDetails({ event }: { event: CallEvent }) {
           icon="block"
           label="Add to spam list"
           loading={status === "loading"}
-          onPress={() => setIsAddingEntry(true)}
+          onPress={() => setEditedEntry("new")}
         />
       )}
       <Button
@@ -63,41 +58,23 @@ export function CallDetails({ event }: { event: CallEvent }) {
     </>
   );
 
+  // With large text, a fixed footer would cover half of the screen.
   return (
-    <Screen header={<StackHeader title="Call details" />} footer={footer}>
+    <Screen header={<StackHeader title="Call details" />} footer={!isStacked && actions}>
       <CallSummary event={event} />
+      {isStacked && actions}
       {spamEntry && <SpamRuleNotice className="mt-1" />}
       <SectionLabel>Why</SectionLabel>
       <CallTrace event={event} />
       <SectionLabel>Actions taken</SectionLabel>
       <ActionsTaken event={event} />
-      <SectionLabel>Next time</SectionLabel>
-      <GroupedCard>
-        {callerPattern !== null && (
-          <AlwaysAllowRow
-            pattern={callerPattern}
-            callerName={event.contactName ?? formatEventNumber(event)}
-          />
-        )}
-        <ListRow
-          chevron
-          icon="science"
-          title="Test this call"
-          subtitle="See what your rules would do now"
-          onPress={() => router.push({ pathname: "/test-call", params: { eventId: event.id } })}
+      <NextTimeSection event={event} callerPattern={callerPattern} />
+      {editedEntry && (
+        <SpamEntrySheet
+          entry={editedEntry === "new" ? undefined : editedEntry}
+          initialPattern={callerPattern ?? ""}
+          onHidden={() => setEditedEntry(null)}
         />
-        {decidingRule && (
-          <ListRow
-            chevron
-            icon="edit"
-            title="Edit the rule"
-            subtitle={decidingRule.name}
-            onPress={() => router.push(`/rule/${decidingRule.id}`)}
-          />
-        )}
-      </GroupedCard>
-      {isAddingEntry && callerPattern !== null && (
-        <SpamEntrySheet initialPattern={callerPattern} onHidden={() => setIsAddingEntry(false)} />
       )}
     </Screen>
   );

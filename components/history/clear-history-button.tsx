@@ -1,12 +1,13 @@
 import { useState } from "react";
 
 import { ConfirmDialog, IconButton, useSnackbar } from "@/components/ui";
+import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { useHistoryStore } from "@/hooks/use-stores";
-import { getUserMessage } from "@/lib/user-error";
 
 export function ClearHistoryButton() {
   const clearHistory = useHistoryStore((state) => state.clearHistory);
   const { showSnackbar } = useSnackbar();
+  const showError = useErrorSnackbar();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function handleConfirm() {
@@ -15,7 +16,7 @@ export function ClearHistoryButton() {
       await clearHistory();
       showSnackbar({ message: "History cleared" });
     } catch (error) {
-      showSnackbar({ message: getUserMessage(error) });
+      showError(error);
     }
   }
 

@@ -3,6 +3,8 @@ import { View } from "react-native";
 
 import { Chip, Icon, Text, Touchable } from "@/components/ui";
 import { getOutcomeAppearance } from "@/constants/outcomes";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
+import { mergeClassNames } from "@/lib/class-names";
 import { DIRECTION_LABELS, formatEventNumber } from "@/lib/history/event-labels";
 import { describeNotes } from "@/lib/history/note-labels";
 import type { CallEvent } from "@/lib/history/types";
@@ -10,6 +12,18 @@ import { useServices } from "@/lib/services/context";
 import { formatClockTime, formatDay } from "@/lib/time-text";
 
 import { CallAvatar } from "./call-avatar";
+
+const SIDE_BY_SIDE_CLASSES = {
+  row: "flex-row items-center gap-3",
+  caller: "flex-1 gap-0.5",
+  outcome: "max-w-[40%] items-end gap-1",
+};
+
+const STACKED_CLASSES = {
+  row: "gap-1.5",
+  caller: "gap-0.5",
+  outcome: "flex-row flex-wrap items-center justify-between gap-x-3",
+};
 
 interface HistoryRowProps {
   event: CallEvent;
@@ -28,6 +42,7 @@ export const HistoryRow = memo(function HistoryRow({
   onPress,
 }: HistoryRowProps) {
   const { clock } = useServices();
+  const isStacked = useStackedLayout();
   const epochMs = Date.parse(event.at);
   const clockTime = formatClockTime(epochMs, uses24HourClock);
   const time = showsDay ? `${formatDay(epochMs, clock.getEpochMs())} ${clockTime}` : clockTime;
@@ -49,16 +64,18 @@ export const HistoryRow = memo(function HistoryRow({
     ...remarks,
     time,
   ];
+  const layout = isStacked ? STACKED_CLASSES : SIDE_BY_SIDE_CLASSES;
   const Container = onPress ? Touchable : View;
 
   return (
     <Container
+      accessible
       aria-label={onPress && labelParts.filter(Boolean).join(", ")}
-      className="min-h-[68px] flex-row items-center gap-3 border-b border-border px-5 py-2.5"
+      className={mergeClassNames("min-h-[68px] border-b border-border px-5 py-2.5", layout.row)}
       onPress={onPress && (() => onPress(event))}
     >
-      <CallAvatar event={event} />
-      <View className="flex-1 gap-0.5">
+      {!isStacked && <CallAvatar event={event} />}
+      <View className={layout.caller}>
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text variant="rowTitle" numberOfLines={2} className="max-w-full">
             {event.contactName ?? number}
@@ -71,7 +88,7 @@ export const HistoryRow = memo(function HistoryRow({
             size={14}
             color="muted"
           />
-          <Text variant="secondary" numberOfLines={1} className="shrink">
+          <Text variant="secondary" numberOfLines={isStacked ? 2 : 1} className="shrink">
             {reason}
           </Text>
         </View>
@@ -81,7 +98,7 @@ export const HistoryRow = memo(function HistoryRow({
           </Text>
         ))}
       </View>
-      <View className="max-w-[40%] items-end gap-1">
+      <View className={layout.outcome}>
         <Text variant="secondary" className="text-right">
           {time}
         </Text>

@@ -1,6 +1,6 @@
 import { startOfDay } from "date-fns/startOfDay";
-import { useRouter } from "expo-router";
-import { useState } from "react";
+import { useFocusEffect, useRouter } from "expo-router";
+import { useCallback, useState } from "react";
 
 import {
   Button,
@@ -45,11 +45,19 @@ function HistoryPlaceholder({ status, loadEvents }: HistoryState) {
 }
 
 function FilledHistory({ events, isComplete }: HistoryState) {
-  const { locale } = useServices();
+  const { lifecycle, locale } = useServices();
   const todayEpochMs = startOfDay(useCurrentTime()).getTime();
   const [searchText, setSearchText] = useState<string | null>(null);
   const { matches, query } = useSearch(events, searchText, getEventSearchFields);
   const isSearching = searchText !== null;
+
+  // Only while focused, so that the back button still leaves a call opened from the results.
+  useFocusEffect(
+    useCallback(
+      () => (isSearching ? lifecycle.interceptBackPress(() => setSearchText(null)) : undefined),
+      [isSearching, lifecycle],
+    ),
+  );
 
   const actions = (
     <>

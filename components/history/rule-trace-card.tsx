@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { Card, Chip, type ContentColor, Icon, type IconName, Text } from "@/components/ui";
+import { Card, Chip, Text } from "@/components/ui";
 import { ACTION_APPEARANCES } from "@/constants/rule-appearance";
 import { mergeClassNames } from "@/lib/class-names";
 import {
@@ -13,10 +13,7 @@ import type { CallNote } from "@/lib/history/types";
 import type { RuleTrace } from "@/lib/rules/trace-types";
 import { formatCount } from "@/lib/text";
 
-interface Marker {
-  icon: IconName;
-  color: ContentColor;
-}
+import { type Marker, StatusLine, TraceLine } from "./trace-line";
 
 const CONDITION_MARKERS: Record<ConditionStatus, Marker> = {
   True: { icon: "check-circle", color: "success" },
@@ -24,27 +21,6 @@ const CONDITION_MARKERS: Record<ConditionStatus, Marker> = {
   "Not checked": { icon: "remove-circle-outline", color: "muted" },
   Unavailable: { icon: "warning", color: "warning" },
 };
-
-interface TraceLineProps extends Marker {
-  label: string;
-  status: string;
-  remark?: string | null;
-}
-
-function TraceLine({ icon, color, label, status, remark }: TraceLineProps) {
-  return (
-    <View accessible className="flex-row items-start gap-2">
-      <Icon name={icon} color={color} />
-      <View className="flex-1">
-        <Text>{label}</Text>
-        {remark ? <Text variant="secondary">{remark}</Text> : null}
-      </View>
-      <Text variant="secondary" className="max-w-[40%] pt-px text-right">
-        {status}
-      </Text>
-    </View>
-  );
-}
 
 interface RuleTraceCardProps {
   rule: RuleTrace;
@@ -55,17 +31,20 @@ interface RuleTraceCardProps {
 
 export function RuleTraceCard({ rule, notes, isDeciding }: RuleTraceCardProps) {
   const conditionCount = rule.conditions.length + rule.omittedConditionCount;
+  const matchChip = rule.isMatch ? (
+    <Chip label="Matched" tone="primary" />
+  ) : (
+    <Chip label="No match" />
+  );
 
   return (
     <Card className={mergeClassNames("gap-2 px-3.5 py-3", isDeciding && "border-primary")}>
-      <View accessible className="flex-row items-start gap-2">
-        <Text variant="rowTitle" className="flex-1">
-          {rule.position} · {rule.ruleName}
-        </Text>
-        <Chip
-          label={rule.isMatch ? "Matched" : "No match"}
-          tone={rule.isMatch ? "primary" : "neutral"}
-        />
+      <View accessible className="flex-row">
+        <StatusLine status={matchChip}>
+          <Text variant="rowTitle">
+            {rule.position} · {rule.ruleName}
+          </Text>
+        </StatusLine>
       </View>
       {rule.matchMode === "any" && conditionCount > 1 && (
         <Text variant="secondary">One true condition is enough</Text>

@@ -30,6 +30,7 @@ export function ImportSummary(props: ImportNoticesProps) {
           {lists.map(({ name, ...rowProps }) => (
             <ListRow
               key={name}
+              accessible
               {...rowProps}
               subtitle={
                 <View className="flex-row flex-wrap gap-1.5 pt-1">

@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { Button, Card, Chip, Icon, IconTile, Text } from "@/components/ui";
 import { getPackTile } from "@/constants/pack-appearance";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import type { PackSummary } from "@/lib/packs/schema";
 import { formatCount } from "@/lib/text";
 
@@ -13,11 +14,12 @@ interface PackCardProps {
 }
 
 export function PackCard({ pack, isImported, onPreview, onImport }: PackCardProps) {
+  const isStacked = useStackedLayout();
   return (
     <Card className="px-3.5 pb-1.5 pt-3.5">
-      <View className="flex-row gap-3">
+      <View className={isStacked ? "gap-2 pb-1" : "flex-row gap-3"}>
         <IconTile {...getPackTile(pack.id)} />
-        <View className="flex-1 gap-0.5">
+        <View className="shrink grow gap-0.5">
           <Text role="heading" variant="rowTitle">
             {pack.title}
           </Text>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 
 import { ImportNotices } from "@/components/imports/import-notices";
-import { Card, Chip, IconTile, ListRow, SectionLabel, Text } from "@/components/ui";
+import { Card, Chip, Icon, IconTile, ListRow, SectionLabel, Text } from "@/components/ui";
 import { LONG_LIST_PROPS } from "@/constants/lists";
 import { getPackTile } from "@/constants/pack-appearance";
 import { mergeClassNames } from "@/lib/class-names";
@@ -60,10 +60,11 @@ function PackItemRow({ item, isStored }: { item: PackItem; isStored: boolean }) 
   }
   return (
     <ListRow
+      accessible
       className="min-h-12"
       title={formatPattern(item.normalized)}
-      value={isStored ? undefined : findPatternRegionName(item.normalized)}
-      trailing={isStored && <Chip tone="success" icon="check" label="In your list" />}
+      value={isStored ? "In your list" : findPatternRegionName(item.normalized)}
+      trailing={isStored && <Icon name="check" size={18} color="success" />}
     />
   );
 }

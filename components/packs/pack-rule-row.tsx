@@ -16,6 +16,7 @@ export function PackRuleRow({ rule, isStored = false, needsReview = false }: Pac
   return (
     <ListRow
       {...getRuleTile(rule)}
+      accessible
       className="items-start"
       title={rule.name}
       subtitle={

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useContext, useState } from "react";
+import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { useLicenseStore } from "@/hooks/use-stores";
@@ -12,9 +12,11 @@ import { useServices } from "@/lib/services/context";
 const PurchaseContext = createContext<PurchaseStore | null>(null);
 
 export function PurchaseProvider({ children }: { children: ReactNode }) {
-  const { billing } = useServices();
+  const { billing, lifecycle } = useServices();
   const unlockLicense = useLicenseStore((state) => state.unlockLicense);
   const [store] = useState(() => createPurchaseStore(billing, unlockLicense));
+  // The user frees storage in another app, so each return to this one retries a failed save.
+  useEffect(() => lifecycle.subscribeToFocus(store.getState().retrySave), [lifecycle, store]);
   return <PurchaseContext value={store}>{children}</PurchaseContext>;
 }
 

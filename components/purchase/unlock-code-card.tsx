@@ -8,9 +8,6 @@ export function UnlockCodeCard({ code }: { code: string }) {
     <>
       <SectionLabel>Your unlock code</SectionLabel>
       <Card className="gap-3 p-4">
-        <Text selectable className="font-medium tracking-[0.6px]">
-          {code}
-        </Text>
         <Text variant="secondary">
           Keep it somewhere safe. You need it after a reinstall or on a new phone.
         </Text>
@@ -20,6 +17,14 @@ export function UnlockCodeCard({ code }: { code: string }) {
           label="Copy code"
           onPress={() => copyText(code, "Code copied")}
         />
+        <Text
+          selectable
+          variant="secondary"
+          color="foreground"
+          className="font-medium tracking-[0.6px]"
+        >
+          {code}
+        </Text>
       </Card>
     </>
   );

@@ -7,7 +7,7 @@ import { usePurchase } from "./purchase-provider";
 import { UnlockCodeCard } from "./unlock-code-card";
 
 export function UnsavedUnlockScreen({ code }: { code: string }) {
-  const retry = useMutation({ mutationFn: usePurchase().saveToken });
+  const retry = useMutation({ mutationFn: usePurchase().retrySave });
 
   return (
     <Screen
@@ -23,14 +23,14 @@ export function UnsavedUnlockScreen({ code }: { code: string }) {
               message="Still couldn’t save. Copy your code first."
             />
           )}
-          <Button label="Save again" loading={retry.isPending} onPress={() => retry.mutate(code)} />
+          <Button label="Save again" loading={retry.isPending} onPress={() => retry.mutate()} />
         </>
       }
     >
       <HeroHeading
         icon="sync-problem"
         title="Couldn’t save your unlock"
-        message="You won’t have to pay again. Free up some space on your phone, then save again."
+        message="Copy your code first: with it you never pay again. Then free up some space on your phone and come back."
       />
       <UnlockCodeCard code={code} />
     </Screen>

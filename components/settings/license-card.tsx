@@ -32,11 +32,11 @@ export function LicenseCard() {
   )[status];
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 rounded-card bg-primary px-4 py-3.5">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 rounded-card bg-primary px-4 py-3.5">
       <View className="h-11 w-11 items-center justify-center rounded-full bg-on-primary/20">
         <Icon name={icon} size={22} color="on-primary" />
       </View>
-      <View className="shrink grow">
+      <View accessible className="shrink grow">
         <Text variant="rowTitle" color="on-primary">
           {title}
         </Text>

@@ -1,10 +1,12 @@
 import { useState } from "react";
+import { View } from "react-native";
 
-import { Button, Chip, ConfirmDialog, ListRow } from "@/components/ui";
+import { Button, Chip, ConfirmDialog, ListRow, Text } from "@/components/ui";
 import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { LOCATION_DISCLOSURE, PERMISSION_TILES } from "@/constants/permission-appearance";
 import { PERMISSION_LABELS } from "@/constants/permission-labels";
 import { useRequestPermission } from "@/hooks/use-request-permission";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { useRulesStore } from "@/hooks/use-stores";
 import { listRequiredPermissions } from "@/lib/rules/required-permissions";
 import type { PermissionName, PermissionStatus } from "@/lib/services/permissions";
@@ -20,6 +22,7 @@ export function PermissionRow({ name, status }: PermissionRowProps) {
   const { title } = PERMISSION_LABELS[name];
   const requestPermission = useRequestPermission();
   const showError = useErrorSnackbar();
+  const isStacked = useStackedLayout();
   const [isDisclosing, setIsDisclosing] = useState(false);
   const ruleCount = useRulesStore(
     ({ rules }) =>
@@ -35,25 +38,31 @@ export function PermissionRow({ name, status }: PermissionRowProps) {
   const usage =
     ruleCount === 0 ? "Off" : `${formatCount(ruleCount, "rule needs", "rules need")} this`;
 
+  const control = isMissing ? (
+    <Button
+      pill
+      variant="tonal"
+      label="Fix"
+      aria-label={`Fix ${title}`}
+      onPress={name === "location" ? () => setIsDisclosing(true) : fixPermission}
+    />
+  ) : (
+    status && <Chip tone="success" icon="check" label="On" />
+  );
+
   return (
     <>
       <ListRow
         {...PERMISSION_TILES[name]}
+        accessible={!isMissing}
         title={title}
-        subtitle={isMissing ? usage : undefined}
-        trailing={
-          isMissing ? (
-            <Button
-              pill
-              variant="tonal"
-              label="Fix"
-              aria-label={`Fix ${title}`}
-              onPress={name === "location" ? () => setIsDisclosing(true) : fixPermission}
-            />
-          ) : (
-            status && <Chip tone="success" icon="check" label="On" />
-          )
+        subtitle={
+          <>
+            {isMissing && <Text variant="secondary">{usage}</Text>}
+            {isStacked && <View className="items-start pt-1">{control}</View>}
+          </>
         }
+        trailing={!isStacked && control}
       />
       {name === "location" && (
         <ConfirmDialog

@@ -43,7 +43,7 @@ export function RetentionRow() {
         visible={isConfirming}
         title={`Keep only ${pendingDays} days?`}
         message={`Calls older than ${pendingDays} days are deleted from History right away. This can’t be undone.`}
-        confirmLabel="Delete older calls"
+        confirmLabel="Delete"
         onConfirm={confirmRetention}
         onCancel={() => setIsConfirming(false)}
       />

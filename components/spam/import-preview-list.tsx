@@ -18,11 +18,12 @@ type GroupName = (typeof GROUPS)[number]["name"];
 
 function PreviewRow({ item, groupName }: { item: ImportPreviewItem; groupName: GroupName }) {
   if ("normalized" in item) {
-    if (groupName === "additions") return <PatternRow entry={item} />;
-    return <PatternRow entry={item} tone="neutral" subtitle="Already in list" />;
+    if (groupName === "additions") return <PatternRow accessible entry={item} />;
+    return <PatternRow accessible entry={item} tone="neutral" subtitle="Already in list" />;
   }
   return (
     <ListRow
+      accessible
       className={SPAM_ROW_CLASS_NAME}
       icon={groupName === "skipped" ? "warning" : "content-copy"}
       tone={groupName === "skipped" ? "warning" : "neutral"}

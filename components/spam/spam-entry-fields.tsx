@@ -23,7 +23,9 @@ interface SpamEntryFieldsProps {
 
 function describePattern(result: PatternResult): string {
   if (!result.isValid) return "End with * to cover a whole range, like +1900*.";
-  const scope = result.isRange ? "the whole range" : "this number only";
+  const scope = result.isRange
+    ? "the whole range"
+    : "this number only. Replace its last digits with * to cover similar numbers";
   return `Saves as ${formatPattern(result.normalized)}: ${scope}.`;
 }
 

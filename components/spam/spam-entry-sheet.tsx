@@ -3,6 +3,7 @@ import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import { BottomSheet, Button, ConfirmDialog, FieldError, useSnackbar } from "@/components/ui";
+import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { useCoveredContacts } from "@/hooks/use-covered-contacts";
 import { useSettingsStore, useSpamStore } from "@/hooks/use-stores";
 import { formatPattern } from "@/lib/phone/format";
@@ -25,6 +26,7 @@ interface SpamEntrySheetProps {
 export function SpamEntrySheet({ entry, initialPattern = "", onHidden }: SpamEntrySheetProps) {
   const { haptics } = useServices();
   const { showSnackbar } = useSnackbar();
+  const showError = useErrorSnackbar();
   const { addEntry, updateEntry, deleteEntry, restoreEntry } = useSpamStore();
   const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
   const [stage, setStage] = useState<"editing" | "confirmingDiscard" | "closing">("editing");
@@ -56,12 +58,6 @@ export function SpamEntrySheet({ entry, initialPattern = "", onHidden }: SpamEnt
     }
   }
 
-  async function undoDeletion(deletedEntry: SpamEntry) {
-    await restoreEntry(deletedEntry).catch((error) =>
-      showSnackbar({ message: getUserMessage(error) }),
-    );
-  }
-
   async function removeEntry(id: string) {
     if (stage === "closing") return;
     try {
@@ -70,7 +66,7 @@ export function SpamEntrySheet({ entry, initialPattern = "", onHidden }: SpamEnt
       showSnackbar({
         message: "Entry deleted",
         actionLabel: "Undo",
-        onAction: () => undoDeletion(deletedEntry),
+        onAction: () => restoreEntry(deletedEntry).catch(showError),
       });
     } catch (error) {
       setError("root", { message: getUserMessage(error) });

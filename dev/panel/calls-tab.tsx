@@ -1,7 +1,6 @@
 import { IconButton, ListRow } from "@/components/ui";
 
 import { CallForm } from "./call-form";
-import { CallResultCard } from "./call-result-card";
 import { Section } from "./device-controls";
 import { SampleDataCard } from "./sample-data-card";
 import { useDeviceState, usePhone } from "./simulator-context";
@@ -17,7 +16,6 @@ export function CallsTab() {
     <>
       <SampleDataCard />
       <CallForm />
-      <CallResultCard />
       {notifications.length > 0 && (
         <Section title="Notification shade">
           {newestNotifications.map(({ id, title, body }) => (

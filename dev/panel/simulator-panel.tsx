@@ -3,6 +3,8 @@ import { ScrollView, View } from "react-native";
 
 import { TabHeader, TopTabs } from "@/components/ui";
 
+import { CallResultCard } from "./call-result-card";
+import { useCallStore } from "./call-store";
 import { CallsTab } from "./calls-tab";
 import { DataTab } from "./data-tab";
 import { DeviceTab } from "./device-tab";
@@ -25,6 +27,7 @@ const TAB_OPTIONS = [
 export function SimulatorPanel() {
   const [tab, setTab] = useState<keyof typeof TAB_CONTENTS>("calls");
   const TabContent = TAB_CONTENTS[tab];
+  const hasCall = useCallStore((state) => state.lastCall !== null);
 
   return (
     <View role="region" aria-label="Simulator" className="flex-1 bg-background">
@@ -35,6 +38,12 @@ export function SimulatorPanel() {
           <TabContent />
         </View>
       </ScrollView>
+      {/* Outside the scroll view, so that a short window shows the result too. */}
+      {tab === "calls" && hasCall && (
+        <View className="border-t border-border px-4 py-3">
+          <CallResultCard />
+        </View>
+      )}
     </View>
   );
 }

@@ -12,6 +12,8 @@ export interface PurchaseState {
   /** Rejects when the store cannot verify `code`. */
   restoreUnlock(code: string): Promise<"valid" | "invalid">;
   saveToken(token: string): Promise<void>;
+  /** Saves `unsavedToken`, if there is one. */
+  retrySave(): Promise<void>;
   /** Forgets a cancelled or failed attempt. A pending one continues. */
   clearFailure(): void;
 }
@@ -62,6 +64,11 @@ export function createPurchaseStore(
         () => set({ unsavedToken: null }),
         () => set({ unsavedToken: token }),
       ),
+
+    async retrySave() {
+      const { unsavedToken, saveToken } = get();
+      if (unsavedToken !== null) await saveToken(unsavedToken);
+    },
 
     clearFailure() {
       const { status } = get();

@@ -17,10 +17,11 @@ export const GETTING_STARTED_PAGE: GuidePage = {
     {
       heading: "Make your first rule",
       steps: [
-        "On Rules, tap New rule and give it a name.",
+        "On Rules, tap New rule.",
         "Choose incoming or outgoing calls.",
         "Add a condition, such as Hidden caller.",
-        "Add an action, such as Reject, and save.",
+        "Add an action, such as Reject.",
+        "Keep the suggested name or type your own, and save.",
       ],
       control: { type: "route", label: "New rule", route: "/rule/new" },
     },

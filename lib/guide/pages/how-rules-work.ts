@@ -24,7 +24,8 @@ export const HOW_RULES_WORK_PAGE: GuidePage = {
       paragraphs: [
         "The first Block or Reject wins, and no more rules run. It overrides an earlier Silence.",
         "An Allow overrides any Block, Reject or Silence below it, but not a Silence above it.",
-        "The first rule that chooses a SIM wins.",
+        "The first rule that chooses a SIM wins, even while that SIM is off.",
+        "A rule that can never act, because one above it always decides first, shows a warning.",
       ],
     },
     {

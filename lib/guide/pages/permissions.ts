@@ -57,7 +57,7 @@ export const PERMISSIONS_PAGE: GuidePage = {
     {
       heading: "What they’re for",
       paragraphs: [
-        "Contacts: to recognize people and groups. Without it, Android doesn’t show Ringrule your contacts’ calls at all.",
+        "Contacts: to recognize people and groups. Without it, Android doesn’t show Ringrule calls from your contacts at all.",
         "Phone: to see your SIMs, to dial a held call again, and to end a ringing call after your answer.",
         "Calendar: to see whether you’re in a meeting. Ringrule never changes an event.",
         "Bluetooth: to see which paired device is connected. Android calls it “Nearby devices”.",

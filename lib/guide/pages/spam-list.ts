@@ -33,6 +33,14 @@ export const SPAM_LIST_PAGE: GuidePage = {
       ],
     },
     {
+      heading: "If the wrong call is blocked",
+      paragraphs: [
+        "Open the call in History and tap “Always allow this caller”. That puts an Allow rule above your other rules. You can also edit or delete the spam entry from there.",
+        "Before you save or import a range, Ringrule names the saved contacts that it covers.",
+      ],
+      control: { type: "route", label: "Open History", route: "/history" },
+    },
+    {
       heading: "Hits",
       paragraphs: [
         "An entry gains a hit each time a matching rule uses it. When several entries fit a call, the most specific one gets the hit.",
@@ -42,7 +50,7 @@ export const SPAM_LIST_PAGE: GuidePage = {
       heading: "Lists and packs",
       paragraphs: [
         "You can import a CSV or text file, or paste a list. A preview shows what will be added, what you already have and what is skipped.",
-        "Imported numbers, including those from a rule pack, take effect as soon as a rule that uses the spam list is on. Removing a pack removes its rules and its numbers.",
+        "Imported numbers, including those from a rule pack, take effect as soon as a rule that uses the spam list is on. Removing a pack removes its rules and its numbers, except those that another pack of yours also has.",
       ],
     },
     {

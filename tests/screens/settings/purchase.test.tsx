@@ -116,6 +116,18 @@ describe("buying", () => {
     expect(await screen.findByRole("heading", { name: "Unlocked" })).toBeOnTheScreen();
     expect(purchase).toHaveBeenCalledTimes(1);
   });
+
+  it("saves a paid unlock when the user returns from freeing space", async () => {
+    const phone = await renderPurchase();
+    const failingWrite = failWrites(phone);
+    await pressControl("Buy");
+    await screen.findByText("Couldn’t save your unlock");
+
+    failingWrite.mockRestore();
+    await returnToApp(phone);
+
+    expect(await screen.findByRole("heading", { name: "Unlocked" })).toBeOnTheScreen();
+  });
 });
 
 describe("unlock codes", () => {

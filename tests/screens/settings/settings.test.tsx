@@ -73,7 +73,7 @@ describe("history retention", () => {
   it("deletes older calls as soon as a shorter period is confirmed", async () => {
     const phone = await chooseRetention(/30 days/);
 
-    await pressControl("Delete older calls");
+    await pressControl("Delete");
 
     expect(await listEventIds(phone)).toEqual(["age-10"]);
   });
