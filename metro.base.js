@@ -7,8 +7,10 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
 
   // Without inlineRequires, the headless call task evaluates NativeWind and other UI modules.
+  // experimentalImportSupport, Expo's default, emits a getter for each exported variable, which
+  // adds 0.2 MB of bytecode. Without it Babel transforms the imports, as in plain React Native.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: { experimentalImportSupport: false, inlineRequires: true },
   });
 
   return withNativeWind(config, {
