@@ -18,7 +18,7 @@ export function CallSummary({ event }: { event: CallEvent }) {
   const number = formatEventNumber(event);
 
   return (
-    <View className="items-center gap-1 pt-1">
+    <View className="items-center gap-1 py-1">
       <CallAvatar event={event} size={64} />
       <Text selectable role="heading" variant="headline" className="max-w-full pt-1 text-center">
         {event.contactName ?? number}

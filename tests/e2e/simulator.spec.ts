@@ -18,6 +18,15 @@ test.describe("on a wide window", () => {
     await expect(panel.getByRole("status")).toContainText("The call was blocked");
   });
 
+  test("a short window shows a call's result without scrolling", async ({ page, phone }) => {
+    await page.setViewportSize({ width: 1280, height: 680 });
+    await phone.openApp({ data: "fresh" });
+
+    await getPanel(page).getByRole("button", { name: "Receive call" }).click();
+
+    await expect(getPanel(page).getByRole("status")).toBeInViewport({ ratio: 1 });
+  });
+
   test("a heads-up answers the question of an outgoing call", async ({ page, phone }) => {
     await phone.openApp({ data: "sample" });
     const panel = getPanel(page);

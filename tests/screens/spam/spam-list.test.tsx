@@ -123,6 +123,22 @@ describe("without a working spam rule", () => {
 
     expect(await screen.findByText(/Call screening is off/)).toBeOnTheScreen();
   });
+
+  it("offers to resume a pause that lets listed numbers ring", async () => {
+    const { stores } = await renderList({
+      device: { fixedEpochMs: Date.parse("2027-01-13T10:30:00Z") },
+      async seed(phone) {
+        await seedEntries(phone);
+        await seedRules(phone.services, [buildSpamRule(buildPermissions())]);
+        const pause = { from: "2027-01-13T10:00:00.000Z", until: "2027-01-13T11:00:00.000Z" };
+        await phone.services.database.updateSettings({ pause });
+      },
+    });
+
+    await pressButton("Resume");
+
+    await waitFor(() => expect(stores.settings.getState().settings.pause).toBeNull());
+  });
 });
 
 describe("import", () => {
