@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { mergeClassNames } from "@/lib/class-names";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
@@ -11,7 +12,8 @@ interface SearchFieldProps extends InputProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ className, ...props }: SearchFieldProps) {
+export function SearchField({ className, placeholder, ...props }: SearchFieldProps) {
+  const isStacked = useStackedLayout();
   return (
     <View
       className={mergeClassNames(
@@ -22,7 +24,8 @@ export function SearchField({ className, ...props }: SearchFieldProps) {
       <Icon name="search" color="muted" />
       <Input
         role="searchbox"
-        aria-label={props.placeholder}
+        aria-label={placeholder}
+        placeholder={isStacked ? "Search" : placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
