@@ -4,6 +4,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { LocationDisclosureProvider } from "@/components/location-disclosure-provider";
 import { PurchaseProvider } from "@/components/purchase/purchase-provider";
 import { QueryProvider } from "@/components/query-provider";
 import { RootNavigator } from "@/components/root-navigator";
@@ -35,7 +36,9 @@ export default function RootLayout() {
           <QueryProvider>
             <StoresProvider>
               <PurchaseProvider>
-                <RootNavigator />
+                <LocationDisclosureProvider>
+                  <RootNavigator />
+                </LocationDisclosureProvider>
               </PurchaseProvider>
             </StoresProvider>
           </QueryProvider>

@@ -19,7 +19,10 @@ interface PermissionStepProps extends StepProps {
 export function PermissionStep({ name, onNext, ...stepProps }: PermissionStepProps) {
   const texts = PERMISSION_STEP_TEXTS[name];
   const status = usePermissionStatuses().data?.[name];
-  const request = useMutation({ mutationFn: useRequestPermission(), onError: useErrorSnackbar() });
+  const request = useMutation({
+    mutationFn: useRequestPermission({ isLocationDisclosed: true }),
+    onError: useErrorSnackbar(),
+  });
 
   // A callback passed to `mutate` is dropped on unmount, so a late answer cannot change the step.
   const requestPermission = () =>

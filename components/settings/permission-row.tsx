@@ -1,9 +1,8 @@
-import { useState } from "react";
 import { View } from "react-native";
 
-import { Button, Chip, ConfirmDialog, ListRow, Text } from "@/components/ui";
+import { Button, Chip, ListRow, Text } from "@/components/ui";
 import { useErrorSnackbar } from "@/components/use-error-snackbar";
-import { LOCATION_DISCLOSURE, PERMISSION_TILES } from "@/constants/permission-appearance";
+import { PERMISSION_TILES } from "@/constants/permission-appearance";
 import { PERMISSION_LABELS } from "@/constants/permission-labels";
 import { useRequestPermission } from "@/hooks/use-request-permission";
 import { useStackedLayout } from "@/hooks/use-stacked-layout";
@@ -23,16 +22,10 @@ export function PermissionRow({ name, status }: PermissionRowProps) {
   const requestPermission = useRequestPermission();
   const showError = useErrorSnackbar();
   const isStacked = useStackedLayout();
-  const [isDisclosing, setIsDisclosing] = useState(false);
   const ruleCount = useRulesStore(
     ({ rules }) =>
       rules.filter((rule) => rule.enabled && listRequiredPermissions(rule).includes(name)).length,
   );
-
-  function fixPermission() {
-    setIsDisclosing(false);
-    requestPermission(name).catch(showError);
-  }
 
   const isMissing = status === "denied" || status === "blocked";
   const usage =
@@ -44,36 +37,24 @@ export function PermissionRow({ name, status }: PermissionRowProps) {
       variant="tonal"
       label="Fix"
       aria-label={`Fix ${title}`}
-      onPress={name === "location" ? () => setIsDisclosing(true) : fixPermission}
+      onPress={() => requestPermission(name).catch(showError)}
     />
   ) : (
     status && <Chip tone="success" icon="check" label="On" />
   );
 
   return (
-    <>
-      <ListRow
-        {...PERMISSION_TILES[name]}
-        accessible={!isMissing}
-        title={title}
-        subtitle={
-          <>
-            {isMissing && <Text variant="secondary">{usage}</Text>}
-            {isStacked && <View className="items-start pt-1">{control}</View>}
-          </>
-        }
-        trailing={!isStacked && control}
-      />
-      {name === "location" && (
-        <ConfirmDialog
-          visible={isDisclosing}
-          title="Allow location for Wi-Fi rules?"
-          message={`${LOCATION_DISCLOSURE} When Android asks, choose “Allow all the time”.`}
-          confirmLabel="Continue"
-          onConfirm={fixPermission}
-          onCancel={() => setIsDisclosing(false)}
-        />
-      )}
-    </>
+    <ListRow
+      {...PERMISSION_TILES[name]}
+      accessible={!isMissing}
+      title={title}
+      subtitle={
+        <>
+          {isMissing && <Text variant="secondary">{usage}</Text>}
+          {isStacked && <View className="items-start pt-1">{control}</View>}
+        </>
+      }
+      trailing={!isStacked && control}
+    />
   );
 }
