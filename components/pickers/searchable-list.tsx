@@ -12,6 +12,8 @@ interface SearchableListProps<Item> {
   getKey: (item: Item) => string;
   /** Must keep its identity between renders, because the search index is built from it. */
   getSearchText: (item: Item) => string;
+  /** Further texts that an item may contain instead of the words of `searchText`. */
+  listAlternatives?: (searchText: string) => string[];
   /** Items that are selected when the list appears go first, and stay there while it is open. */
   isSelected: (item: Item) => boolean;
   renderItem: (item: Item) => ReactElement;
@@ -25,6 +27,7 @@ export function SearchableList<Item>({
   searchPlaceholder,
   getKey,
   getSearchText,
+  listAlternatives,
   isSelected,
   renderItem,
   header,
@@ -37,8 +40,13 @@ export function SearchableList<Item>({
     [items, getSearchText],
   );
   const words = foldText(searchText).split(/\s+/).filter(Boolean);
+  const alternatives = listAlternatives?.(searchText) ?? [];
   const matches = searchIndex
-    .filter(({ text }) => words.every((word) => text.includes(word)))
+    .filter(
+      ({ text }) =>
+        words.every((word) => text.includes(word)) ||
+        alternatives.some((alternative) => text.includes(alternative)),
+    )
     .map(({ item }) => item);
   const isPinned = (item: Item) => pinnedKeys.has(getKey(item));
   const resultListProps = useResultList(
