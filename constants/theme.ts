@@ -31,6 +31,9 @@ export const TINT_CLASSES: Record<Tone, string> = {
   neutral: "bg-neutral-tint",
 };
 
+/** Text in bars that never scroll away stops growing here, to leave room for the content. */
+export const MAX_BAR_TEXT_SCALE = 1.4;
+
 /** Bottom padding in dp that keeps a list's last row clear of the floating button. */
 export const FLOATING_BUTTON_CLEARANCE = 96;
 

@@ -25,9 +25,9 @@ export function StepScreen({ stepIndex, onBack, footer, children }: StepScreenPr
             bordered={false}
             onBack={onBack}
             actions={
-              <Text aria-live="polite" variant="secondary" className="pr-1">
-                {progressText}
-              </Text>
+              <View aria-live="polite" className="pr-1">
+                <Text variant="secondary">{progressText}</Text>
+              </View>
             }
           />
           <ProgressBar

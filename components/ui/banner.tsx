@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { TINT_CLASSES, type Tone } from "@/constants/theme";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { mergeClassNames } from "@/lib/class-names";
 import { Button } from "./button";
 import { Icon, type IconName } from "./icon";
@@ -25,32 +26,41 @@ export function Banner({
   attached = false,
   className,
 }: BannerProps) {
+  const isStacked = useStackedLayout();
+
   return (
     <View
+      // A card's strip comes and goes as its list scrolls, which is not news.
+      aria-live={attached ? "off" : "polite"}
       className={mergeClassNames(
-        "min-h-11 flex-row items-center gap-2 pl-3.5",
+        isStacked ? "flex-col" : "flex-row items-center",
         !attached && "rounded-xl",
-        !actionLabel && "pr-3.5",
         TINT_CLASSES[tone],
         className,
       )}
     >
-      {icon && <Icon name={icon} size={attached ? 16 : 18} color={tone} />}
-      <Text
-        aria-live="polite"
-        variant={attached ? "secondary" : "body"}
-        color={tone}
-        className={mergeClassNames("flex-1 py-2.5", !attached && "font-medium")}
+      <View
+        className={mergeClassNames(
+          "min-h-11 shrink grow flex-row items-center gap-2 pl-3.5",
+          (isStacked || !actionLabel) && "pr-3.5",
+        )}
       >
-        {message}
-      </Text>
+        {icon && <Icon name={icon} size={attached ? 16 : 18} color={tone} />}
+        <Text
+          variant={attached ? "secondary" : "body"}
+          color={tone}
+          className={mergeClassNames("shrink py-2.5", !attached && "font-medium")}
+        >
+          {message}
+        </Text>
+      </View>
       {actionLabel ? (
         <Button
           pill
           variant="text"
           color={tone}
           label={actionLabel}
-          className="max-w-[50%]"
+          className={isStacked ? "-mt-3 self-end" : "max-w-[50%]"}
           onPress={onAction}
         />
       ) : null}

@@ -1,14 +1,10 @@
 import { useMemo, useState, type ReactNode } from "react";
-import {
-  Animated,
-  KeyboardAvoidingView,
-  PanResponder,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { Animated, PanResponder, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MAX_BAR_TEXT_SCALE } from "@/constants/theme";
 import { mergeClassNames } from "@/lib/class-names";
+import { IconButton } from "./icon-button";
+import { KeyboardPadding } from "./keyboard-padding";
 import { Overlay } from "./overlay";
 import { Text } from "./text";
 
@@ -20,6 +16,8 @@ interface BottomSheetProps {
   title: string;
   /** Called by the back button, the backdrop and a downward drag of the title. */
   onClose: () => void;
+  /** For a second step: adds a back arrow, and takes over the back button. */
+  onBack?: () => void;
   /** Called after the closing animation. */
   onHidden?: () => void;
   /** Fills the screen and adds no scrolling or margin, for a virtualized list. */
@@ -51,6 +49,7 @@ export function BottomSheet({
   visible,
   title,
   onClose,
+  onBack,
   onHidden,
   fullHeight = false,
   footer,
@@ -65,9 +64,10 @@ export function BottomSheet({
       label={title}
       animation="slide"
       onClose={onClose}
+      onBack={onBack}
       onHidden={onHidden}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardPadding style={styles.container}>
         <Animated.View
           style={{
             flexShrink: 1,
@@ -78,13 +78,32 @@ export function BottomSheet({
         >
           <View
             className="shrink grow overflow-hidden rounded-t-sheet border-t border-border bg-background"
-            style={{ paddingBottom: insets.bottom }}
+            style={{
+              paddingBottom: insets.bottom,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            }}
           >
-            <View className="gap-3.5 px-5 pb-2.5 pt-2.5" {...panHandlers}>
+            <View className="pt-2.5" {...panHandlers}>
               <View className="h-1 w-9 self-center rounded-full bg-muted/40" />
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
+              <View
+                className={mergeClassNames(
+                  "min-h-12 flex-row items-center pr-5",
+                  onBack ? "pl-1.5" : "pl-5",
+                )}
+              >
+                {onBack && (
+                  <IconButton icon="arrow-back" label="Back" color="foreground" onPress={onBack} />
+                )}
+                <Text
+                  role="heading"
+                  variant="title"
+                  maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+                  className="flex-1 py-2"
+                >
+                  {title}
+                </Text>
+              </View>
             </View>
             {fullHeight ? (
               <View className="flex-1">{children}</View>
@@ -98,7 +117,7 @@ export function BottomSheet({
             {footer ? <View className="gap-2 px-4 pb-4 pt-3">{footer}</View> : null}
           </View>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardPadding>
     </Overlay>
   );
 }

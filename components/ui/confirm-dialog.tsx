@@ -26,7 +26,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   return (
     <Overlay visible={visible} label={title} animation="fade" onClose={onCancel}>
-      <View className="max-h-[80%] w-[86%] max-w-[400px] gap-4 self-center rounded-sheet border border-border bg-surface px-6 pb-4 pt-6">
+      <View className="max-h-[85%] w-[90%] max-w-[400px] gap-4 self-center rounded-sheet border border-border bg-surface px-6 pb-4 pt-6">
         <ScrollView tabIndex={0}>
           <Text role="heading" variant="title">
             {title}

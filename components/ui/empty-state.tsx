@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Tone } from "@/constants/theme";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
+import { mergeClassNames } from "@/lib/class-names";
 import { HeroIcon } from "./hero-icon";
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
@@ -18,10 +20,13 @@ interface EmptyStateProps {
 
 /** Centers itself in its parent. Put it in a scrolling parent, since large text can overflow. */
 export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps) {
+  const isStacked = useStackedLayout();
   return (
-    <View className="grow justify-center gap-5 px-4 py-8">
+    <View
+      className={mergeClassNames("grow justify-center gap-5 px-4", isStacked ? "py-3" : "py-8")}
+    >
       <View className="items-center">
-        {tone ? (
+        {tone || isStacked ? (
           <IconTile icon={icon} tone={tone} shape="round" size={64} />
         ) : (
           <HeroIcon icon={icon} />

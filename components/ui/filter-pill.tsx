@@ -33,7 +33,7 @@ export function FilterPill({
     >
       <View
         className={mergeClassNames(
-          "min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1",
+          "min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-3xl border px-3.5 py-1",
           selected ? "border-primary bg-primary" : "border-border bg-surface",
         )}
       >

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { MAX_BAR_TEXT_SCALE } from "@/constants/theme";
 import { useColors } from "@/hooks/use-colors";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -22,7 +23,7 @@ export function FloatingButton({ label, icon = "add", onPress }: FloatingButtonP
         onPress={onPress}
       >
         <Icon name={icon} size={22} color="on-primary" />
-        <Text variant="rowTitle" color="on-primary">
+        <Text variant="rowTitle" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} color="on-primary">
           {label}
         </Text>
       </Touchable>

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { MAX_BAR_TEXT_SCALE } from "@/constants/theme";
 import { mergeClassNames } from "@/lib/class-names";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
@@ -9,7 +10,12 @@ import { Text } from "./text";
 export function TabHeader({ title, actions }: { title: string; actions?: ReactNode }) {
   return (
     <View className="min-h-14 flex-row items-center border-b border-border pl-5 pr-2">
-      <Text role="heading" variant="tabTitle" className="flex-1 py-1">
+      <Text
+        role="heading"
+        variant="tabTitle"
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+        className="flex-1 py-1"
+      >
         {title}
       </Text>
       {actions}
@@ -57,7 +63,12 @@ export function StackHeader({
       )}
       <View className="flex-1 py-1">
         {title ? (
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            numberOfLines={2}
+          >
             {title}
           </Text>
         ) : null}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Tone } from "@/constants/theme";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { mergeClassNames } from "@/lib/class-names";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
@@ -33,6 +34,7 @@ export function ListRow({
   className,
   ...props
 }: ListRowProps) {
+  const isStacked = useStackedLayout();
   const Container = props.onPress ? Touchable : View;
 
   return (
@@ -45,7 +47,7 @@ export function ListRow({
       {...props}
     >
       {leading}
-      {icon && (
+      {icon && !isStacked && (
         <View className="py-1">
           <IconTile icon={icon} tone={tone} />
         </View>

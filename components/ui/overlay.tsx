@@ -13,12 +13,22 @@ interface OverlayProps {
   label: string;
   animation: keyof typeof ANIMATIONS;
   onClose: () => void;
+  /** Replaces `onClose` for the back button. */
+  onBack?: () => void;
   onHidden?: () => void;
   children: ReactNode;
 }
 
 /** The modal window behind sheets and dialogs. The back button and the backdrop call `onClose`. */
-export function Overlay({ visible, label, animation, onClose, onHidden, children }: OverlayProps) {
+export function Overlay({
+  visible,
+  label,
+  animation,
+  onClose,
+  onBack,
+  onHidden,
+  children,
+}: OverlayProps) {
   const frame = useSafeAreaFrame();
   return (
     <Modal
@@ -43,7 +53,7 @@ export function Overlay({ visible, label, animation, onClose, onHidden, children
         />
       }
       style={{ margin: 0 }}
-      onBackButtonPress={onClose}
+      onBackButtonPress={onBack ?? onClose}
       onModalHide={onHidden}
     >
       {children}

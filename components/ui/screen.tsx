@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { useContext, type ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { mergeClassNames } from "@/lib/class-names";
+import { KeyboardPadding } from "./keyboard-padding";
 import { SnackbarOutlet } from "./snackbar";
 
 interface ScreenProps {
@@ -14,7 +16,7 @@ interface ScreenProps {
   contentClassName?: string;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** "surface" draws a bordered bar; "plain" leaves the background. */
+  /** "surface" draws a bordered bar; "plain" leaves the background, and scrolls with large text. */
   footerVariant?: "surface" | "plain";
   floatingButton?: ReactNode;
 }
@@ -32,10 +34,10 @@ export function Screen({
   const isFocused = useIsFocused();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const hasSurfaceFooter = Boolean(footer) && footerVariant === "surface";
+  const isFooterScrolled = useStackedLayout() && scrollable && footerVariant === "plain";
 
   return (
-    // An edge-to-edge Android window does not resize for the keyboard, so padding is needed.
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardPadding style={styles.fill}>
       <View
         className="flex-1 bg-background"
         style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
@@ -56,6 +58,7 @@ export function Screen({
                 )}
               >
                 {children}
+                {isFooterScrolled && <View className="gap-2 pt-2">{footer}</View>}
               </View>
             </ScrollView>
           ) : (
@@ -70,10 +73,10 @@ export function Screen({
           className={mergeClassNames(hasSurfaceFooter && "border-t border-border bg-surface")}
           style={{ paddingBottom: hasTabBar ? 0 : insets.bottom }}
         >
-          {footer ? <View className="gap-2 px-4 py-3.5">{footer}</View> : null}
+          {footer && !isFooterScrolled ? <View className="gap-2 px-4 py-3.5">{footer}</View> : null}
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardPadding>
   );
 }
 

@@ -1,11 +1,9 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { View } from "react-native";
+import { MAX_BAR_TEXT_SCALE } from "@/constants/theme";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
-
-// Above this scale, "Settings" no longer fits a quarter of a 320 dp screen.
-const MAX_LABEL_SCALE = 1.6;
 
 export interface TabDefinition {
   routeName: string;
@@ -43,7 +41,7 @@ export function TabBar({
               variant="chip"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
             >
               {title}
             </Text>

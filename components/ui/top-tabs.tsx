@@ -1,4 +1,6 @@
 import { View } from "react-native";
+import { MAX_BAR_TEXT_SCALE } from "@/constants/theme";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -11,6 +13,7 @@ interface TopTabsProps<Value> {
 
 /** Underlined tabs below a header. */
 export function TopTabs<Value extends string>({ options, value, onChange }: TopTabsProps<Value>) {
+  const isStacked = useStackedLayout();
   return (
     <View role="tablist" className="flex-row border-b border-border">
       {options.map((option) => {
@@ -25,8 +28,13 @@ export function TopTabs<Value extends string>({ options, value, onChange }: TopT
             className="min-h-12 flex-1 flex-row items-center justify-center gap-1.5 p-2"
             onPress={() => onChange(option.value)}
           >
-            {option.icon && <Icon name={option.icon} size={17} color={color} />}
-            <Text variant="label" color={color} className="shrink">
+            {option.icon && !isStacked && <Icon name={option.icon} size={17} color={color} />}
+            <Text
+              variant="label"
+              color={color}
+              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+              className="shrink"
+            >
               {option.label}
             </Text>
             {isSelected && <View className="absolute bottom-0 left-0 right-0 h-[3px] bg-primary" />}
