@@ -2,11 +2,12 @@ import { useLocalSearchParams } from "expo-router";
 
 import { CallEventGate } from "@/components/history/call-event-gate";
 import { TestCallScreen } from "@/components/test-call/test-call-screen";
+import { parseDirection } from "@/constants/directions";
 
 export default function TestCallRoute() {
   const { direction, eventId } = useLocalSearchParams<{ direction?: string; eventId?: string }>();
   if (!eventId) {
-    return <TestCallScreen direction={direction === "outgoing" ? "outgoing" : "incoming"} />;
+    return <TestCallScreen direction={parseDirection(direction) ?? "incoming"} />;
   }
   return (
     <CallEventGate eventId={eventId} title="Test a call">

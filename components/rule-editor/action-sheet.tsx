@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { BottomSheet } from "@/components/ui";
+import { Banner, BottomSheet } from "@/components/ui";
 import { ACTION_APPEARANCES } from "@/constants/rule-appearance";
 import { NO_SUBSCRIPTION_ID } from "@/lib/rules/draft-defaults";
 import type { ActionDefinition, ActionType, RuleDefinition } from "@/lib/rules/types";
@@ -14,11 +14,19 @@ interface ActionSheetProps {
   /** The SIM action to edit, or null to add an action. Give the sheet a new `key` each time it opens. */
   initialAction: ActionDefinition | null;
   onSubmit: (action: ActionDefinition) => void;
+  onMakeOutgoing: () => void;
   onClose: () => void;
 }
 
 /** Offers the action types, then the SIMs if the action needs one. */
-export function ActionSheet({ visible, rule, initialAction, onSubmit, onClose }: ActionSheetProps) {
+export function ActionSheet({
+  visible,
+  rule,
+  initialAction,
+  onSubmit,
+  onMakeOutgoing,
+  onClose,
+}: ActionSheetProps) {
   const [simSelection, setSimSelection] = useState<SimSelection | null>(
     initialAction?.type === "chooseSim" ? initialAction : null,
   );
@@ -33,6 +41,7 @@ export function ActionSheet({ visible, rule, initialAction, onSubmit, onClose }:
       visible={visible}
       title={simSelection ? ACTION_APPEARANCES.chooseSim.title : "Add action"}
       onClose={onClose}
+      onBack={simSelection && !initialAction ? () => setSimSelection(null) : undefined}
     >
       {simSelection ? (
         <SimList
@@ -41,6 +50,14 @@ export function ActionSheet({ visible, rule, initialAction, onSubmit, onClose }:
         />
       ) : (
         <ActionTypeList direction={rule.direction} actions={rule.actions} onSelect={selectType} />
+      )}
+      {rule.direction === "incoming" && rule.actions.length === 0 && (
+        <Banner
+          icon="call-made"
+          message="Want to hide your number or choose a SIM?"
+          actionLabel="Make outgoing"
+          onAction={onMakeOutgoing}
+        />
       )}
     </BottomSheet>
   );

@@ -44,7 +44,11 @@ function ActionCard({ action, hasError, onEdit, onRemove }: ActionCardProps) {
   );
 }
 
-export function ActionsSection({ control, draft }: SectionProps) {
+export function ActionsSection({
+  control,
+  draft,
+  onMakeOutgoing,
+}: SectionProps & { onMakeOutgoing: () => void }) {
   const { actions } = draft;
   const { field, formState } = useController({ control, name: "actions" });
   const errors = formState.errors.actions;
@@ -77,6 +81,7 @@ export function ActionsSection({ control, draft }: SectionProps) {
         rule={draft}
         initialAction={sheet.item}
         onSubmit={submitItem}
+        onMakeOutgoing={onMakeOutgoing}
         onClose={closeSheet}
       />
     </>

@@ -4,13 +4,23 @@ import { Card, Chip, ListRow, Text } from "@/components/ui";
 import { CONDITION_APPEARANCES } from "@/constants/rule-appearance";
 import { formatPattern } from "@/lib/phone/format";
 import { getRegionName } from "@/lib/phone/region-names";
-import { describeCondition, formatDaysOfWeek, formatSimName } from "@/lib/rules/condition-labels";
+import {
+  describeCondition,
+  formatDaysOfWeek,
+  formatSimName,
+  formatTimeRange,
+} from "@/lib/rules/condition-labels";
 import type { ConditionDefinition } from "@/lib/rules/types";
 import type { CallDirection } from "@/lib/services/call-control";
+import { useServices } from "@/lib/services/context";
 import { capitalizeText } from "@/lib/text";
 
 /** The line below the title: what the user chose, without the negation. */
-function describeParams(condition: ConditionDefinition, direction: CallDirection): string {
+function describeParams(
+  condition: ConditionDefinition,
+  direction: CallDirection,
+  uses24HourClock: boolean,
+): string {
   const joinNames = (ids: string[]) =>
     ids.map((id) => condition.displayNames?.[id] ?? "Unknown").join(", ");
 
@@ -36,8 +46,8 @@ function describeParams(condition: ConditionDefinition, direction: CallDirection
     case "question":
       return `“${condition.params.text}” · ${condition.params.defaultAnswer ? "Yes" : "No"} if unanswered`;
     case "timeWindow": {
-      const { startTime, endTime, daysOfWeek } = condition.params;
-      return `${startTime}–${endTime} · ${capitalizeText(formatDaysOfWeek(daysOfWeek))}`;
+      const days = capitalizeText(formatDaysOfWeek(condition.params.daysOfWeek));
+      return `${formatTimeRange(condition.params, uses24HourClock)} · ${days}`;
     }
     case "repeatCaller":
     case "recentlyDialed":
@@ -55,6 +65,7 @@ interface ConditionCardProps {
 }
 
 export function ConditionCard({ condition, direction, hasError, onPress }: ConditionCardProps) {
+  const { locale } = useServices();
   const { title, icon, tone } = CONDITION_APPEARANCES[condition.type];
 
   return (
@@ -70,8 +81,8 @@ export function ConditionCard({ condition, direction, hasError, onPress }: Condi
           </View>
         }
         subtitle={
-          <Text variant="secondary" numberOfLines={2}>
-            {describeParams(condition, direction)}
+          <Text variant="secondary" numberOfLines={3}>
+            {describeParams(condition, direction, locale.uses24HourClock())}
           </Text>
         }
         onPress={onPress}

@@ -16,6 +16,9 @@ import { hasPicker, hasVirtualizedPicker } from "./pickers/condition-picker";
 /** Their errors appear beside their fields. A list can scroll away, so its error is in the footer. */
 const TEXT_PARAM_NAMES = ["pattern", "text", "keyword"];
 
+/** Where leaving a picker leads. */
+type Exit = "typeGrid" | "editor";
+
 interface ConditionSheetProps {
   visible: boolean;
   direction: CallDirection;
@@ -39,7 +42,7 @@ export function ConditionSheet({
   const [draft, setDraft] = useState(initialCondition);
   const [isDirty, setIsDirty] = useState(false);
   const [showsError, setShowsError] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [pendingExit, setPendingExit] = useState<Exit | null>(null);
 
   function selectType(type: ConditionType) {
     if (hasPicker(type)) setDraft(createConditionDraft(type));
@@ -57,10 +60,15 @@ export function ConditionSheet({
     else setShowsError(true);
   }
 
-  function discardDraft() {
-    setIsConfirmingDiscard(false);
-    onClose();
+  function discardDraft(exit: Exit) {
+    setPendingExit(null);
+    setIsDirty(false);
+    setShowsError(false);
+    if (exit === "editor") onClose();
+    else setDraft(null);
   }
+
+  const requestExit = (exit: Exit) => (isDirty ? setPendingExit(exit) : discardDraft(exit));
 
   const error = draft && showsError ? validateCondition(draft, homeRegion).error : null;
   const isTextError = error !== null && TEXT_PARAM_NAMES.includes(error.paramName);
@@ -71,16 +79,17 @@ export function ConditionSheet({
         visible={visible}
         title={draft ? CONDITION_APPEARANCES[draft.type].title : "Add condition"}
         fullHeight={draft !== null && hasVirtualizedPicker(draft.type)}
-        onClose={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}
+        onClose={() => requestExit("editor")}
+        onBack={draft && !initialCondition ? () => requestExit("typeGrid") : undefined}
         footer={
           draft && (
             <>
               <FieldError message={isTextError ? null : error?.message} />
-              <View className="flex-row gap-2">
+              <View className="flex-row flex-wrap gap-2">
                 {initialCondition && (
-                  <Button variant="danger" label="Remove" className="flex-1" onPress={onRemove} />
+                  <Button variant="danger" label="Remove" className="grow" onPress={onRemove} />
                 )}
-                <Button haptic label="Done" className="flex-1" onPress={() => submitDraft(draft)} />
+                <Button haptic label="Done" className="grow" onPress={() => submitDraft(draft)} />
               </View>
             </>
           )
@@ -99,12 +108,12 @@ export function ConditionSheet({
       </BottomSheet>
       <ConfirmDialog
         destructive
-        visible={isConfirmingDiscard}
+        visible={pendingExit !== null}
         title="Discard changes to this condition?"
         confirmLabel="Discard"
         cancelLabel="Keep editing"
-        onConfirm={discardDraft}
-        onCancel={() => setIsConfirmingDiscard(false)}
+        onConfirm={() => pendingExit && discardDraft(pendingExit)}
+        onCancel={() => setPendingExit(null)}
       />
     </>
   );

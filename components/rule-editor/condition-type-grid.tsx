@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Button, IconTile, SectionLabel, Text, Touchable } from "@/components/ui";
 import { CONDITION_APPEARANCES } from "@/constants/rule-appearance";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { isConditionAllowed } from "@/lib/rules/compatibility";
 import type { ConditionType } from "@/lib/rules/types";
 import type { CallDirection } from "@/lib/services/call-control";
@@ -41,6 +42,7 @@ function TypeSection({
   direction,
   onSelect,
 }: ConditionTypeGridProps & { section: Section }) {
+  const isStacked = useStackedLayout();
   const types = (Object.keys(SECTION_BY_TYPE) as ConditionType[]).filter(
     (type) => SECTION_BY_TYPE[type] === section && isConditionAllowed(type, direction),
   );
@@ -52,7 +54,7 @@ function TypeSection({
         {types.map((type) => {
           const { title, description, icon, tone } = CONDITION_APPEARANCES[type];
           return (
-            <View key={type} className="w-1/2 p-1">
+            <View key={type} className={isStacked ? "w-full p-1" : "w-1/2 p-1"}>
               <Touchable
                 haptic
                 aria-label={title}

@@ -4,6 +4,7 @@ import { RuleSummary } from "@/components/rules/rule-summary";
 import { Banner, Button, ConfirmDialog, FieldError, Screen, StackHeader } from "@/components/ui";
 import { MAX_RULE_COUNT } from "@/constants/limits";
 import { useDeviceStatus } from "@/hooks/use-device-status";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { useRulesStore } from "@/hooks/use-stores";
 import { applyCurrentNames } from "@/lib/rules/targets";
 import type { Rule, RuleDefinition } from "@/lib/rules/types";
@@ -47,6 +48,9 @@ export function RuleEditor({ initialValues, storedRule, shouldEnable = false }: 
     }),
   );
   const isSaving = save.isPending || save.isSuccess;
+  const errorMessage = form.submitError ?? (save.error && getUserMessage(save.error));
+  // A fixed summary in large text would leave no room for the form.
+  const isSummaryFixed = !useStackedLayout();
 
   return (
     <Screen
@@ -66,11 +70,12 @@ export function RuleEditor({ initialValues, storedRule, shouldEnable = false }: 
         />
       }
       footer={
-        <>
-          <FieldError message={save.error && getUserMessage(save.error)} />
-          <FieldError message={form.submitError} />
-          <RuleSummary rule={draft} numberOfLines={3} />
-        </>
+        (isSummaryFixed || errorMessage !== null) && (
+          <>
+            <FieldError message={errorMessage} />
+            {isSummaryFixed && <RuleSummary rule={draft} numberOfLines={3} />}
+          </>
+        )
       }
     >
       {storedRule?.needsReview && (
@@ -87,6 +92,7 @@ export function RuleEditor({ initialValues, storedRule, shouldEnable = false }: 
         />
       )}
       <RuleFields form={form} draft={draft} />
+      {!isSummaryFixed && <RuleSummary rule={draft} className="p-1" />}
       {/* Once stored, a new rule would be compared with itself. */}
       {!isSaving && <DraftWarnings draft={draft} ruleId={ruleId} deviceStatus={deviceStatus} />}
       {!isSaving && <ReplayCard draft={draft} ruleId={ruleId} />}

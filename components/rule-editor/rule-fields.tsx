@@ -43,7 +43,11 @@ export function RuleFields({ form, draft }: RuleFieldsProps) {
         onChange={form.changeDirection}
       />
       <ConditionsSection control={control} draft={draft} />
-      <ActionsSection control={control} draft={draft} />
+      <ActionsSection
+        control={control}
+        draft={draft}
+        onMakeOutgoing={() => form.changeDirection("outgoing")}
+      />
       <Controller
         control={control}
         name="stopAfterMatch"

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
 
 /** The state of the sheet that adds an item to `items`, or edits or removes one of them. */
 export function useItemSheet<Item>(items: Item[], onChange: (items: Item[]) => void) {
@@ -10,6 +11,13 @@ export function useItemSheet<Item>(items: Item[], onChange: (items: Item[]) => v
   });
   const closeSheet = () => setSheet({ ...sheet, isVisible: false });
 
+  /** An `index` of `items.length` adds an item. */
+  function openSheet(index: number) {
+    // Android would bring the keyboard back for the name field when the sheet closes.
+    Keyboard.dismiss();
+    setSheet({ key: sheet.key + 1, isVisible: true, index, item: items[index] ?? null });
+  }
+
   function replaceItem(replacement: Item[]) {
     // The sheet's controls stay on screen while it slides away, and must not fire twice.
     if (!sheet.isVisible) return;
@@ -20,9 +28,7 @@ export function useItemSheet<Item>(items: Item[], onChange: (items: Item[]) => v
   return {
     /** `key` changes each time the sheet opens, which resets its draft. */
     sheet,
-    /** An `index` of `items.length` adds an item. */
-    openSheet: (index: number) =>
-      setSheet({ key: sheet.key + 1, isVisible: true, index, item: items[index] ?? null }),
+    openSheet,
     closeSheet,
     submitItem: (item: Item) => replaceItem([item]),
     removeItem: () => replaceItem([]),

@@ -10,6 +10,11 @@ import { createRuleResolver } from "./rule-resolver";
 
 const VALIDATED_FIELD_NAMES = ["name", "conditions", "actions"] as const;
 
+/** "name", "name and actions", "name, conditions and actions". */
+function formatFieldNames(names: string[]): string {
+  return [names.slice(0, -1).join(", "), names.at(-1)].filter(Boolean).join(" and ");
+}
+
 export function useRuleForm(initialValues: RuleDefinition) {
   const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
   const { control, formState, handleSubmit, setValue, trigger } = useForm<RuleDefinition>({
@@ -42,7 +47,7 @@ export function useRuleForm(initialValues: RuleDefinition) {
     /** Names the invalid fields after a refused save, since they may be scrolled out of view. */
     submitError:
       formState.isSubmitted && invalidFieldNames.length > 0
-        ? `Not saved. Check the ${invalidFieldNames.join(" and ")}.`
+        ? `Not saved. Check the ${formatFieldNames(invalidFieldNames)}.`
         : null,
     handleSubmit,
     changeDirection,

@@ -8,8 +8,14 @@ import { useRequestPermission } from "@/hooks/use-request-permission";
 import { ROLE_BY_DIRECTION } from "@/lib/rules/required-permissions";
 import type { CallDirection } from "@/lib/services/call-control";
 
+interface RoleBannerProps {
+  direction: CallDirection;
+  /** Completes "Call screening is off, so …". */
+  consequence: string;
+}
+
 /** Stays for as long as the role that the direction's rules need is missing. */
-export function RoleBanner({ direction }: { direction: CallDirection }) {
+export function RoleBanner({ direction, consequence }: RoleBannerProps) {
   const router = useRouter();
   const requestPermission = useRequestPermission();
   const statuses = usePermissionStatuses().data;
@@ -22,7 +28,7 @@ export function RoleBanner({ direction }: { direction: CallDirection }) {
         tone="danger"
         icon="error"
         className="-mb-2.5 bg-transparent"
-        message={`${PERMISSION_LABELS[role].title} is off, so ${direction} rules do nothing`}
+        message={`${PERMISSION_LABELS[role].title} is off, so ${consequence}`}
       />
       <View className="flex-row flex-wrap justify-end">
         <Button

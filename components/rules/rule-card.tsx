@@ -4,6 +4,7 @@ import { type AccessibilityActionEvent, Pressable, View } from "react-native";
 import { Banner, Card, Icon, IconTile, Switch, Text, Touchable } from "@/components/ui";
 import { getRuleTile } from "@/constants/rule-appearance";
 import { useApplyRemedy } from "@/hooks/use-apply-remedy";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import type { Rule } from "@/lib/rules/types";
 import type { WarningRemedy } from "@/lib/rules/warnings";
 
@@ -31,6 +32,7 @@ export const RuleCard = memo(function RuleCard({
 }: RuleCardProps) {
   const { openRule, setRuleEnabled, deleteRule, moveRule } = useRuleCommands();
   const applyRemedy = useApplyRemedy();
+  const isStacked = useStackedLayout();
   const { icon, tone } = getRuleTile(rule);
   // The card moves with the pointer, so releasing a swipe must not count as a press.
   const [isSwiping, setIsSwiping] = useState(false);
@@ -69,12 +71,12 @@ export const RuleCard = memo(function RuleCard({
               onPress={() => !isSwiping && openRule(rule)}
               onLongPress={onDragStart}
             >
-              <IconTile icon={icon} tone={rule.enabled ? tone : "neutral"} />
+              {!isStacked && <IconTile icon={icon} tone={rule.enabled ? tone : "neutral"} />}
               <View className="flex-1 gap-px">
                 <Text variant="rowTitle" color={rule.enabled ? "foreground" : "muted"}>
                   {rule.name}
                 </Text>
-                <RuleSummary rule={rule} dimmed={!rule.enabled} numberOfLines={3} />
+                <RuleSummary rule={rule} dimmed={!rule.enabled} numberOfLines={isStacked ? 6 : 3} />
               </View>
             </Touchable>
             <Pressable

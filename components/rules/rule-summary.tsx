@@ -1,5 +1,6 @@
 import { Text, type TextProps } from "@/components/ui";
 import { summarizeRule } from "@/lib/rules/summary";
+import { useServices } from "@/lib/services/context";
 
 const NO_BREAK_SPACE = "\u00A0";
 
@@ -11,7 +12,8 @@ interface RuleSummaryProps extends TextProps {
 
 /** "IF caller in spam list THEN block". A half that a draft still lacks is an ellipsis. */
 export function RuleSummary({ rule, dimmed = false, ...props }: RuleSummaryProps) {
-  const { conditionText, actionText } = summarizeRule(rule);
+  const { locale } = useServices();
+  const { conditionText, actionText } = summarizeRule(rule, locale.uses24HourClock());
   const keywordColor = dimmed ? "muted" : "primary";
 
   return (

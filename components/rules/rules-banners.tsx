@@ -39,7 +39,7 @@ export function RulesBanners({ direction }: { direction: CallDirection }) {
           onAction={() => dismissNotice(id)}
         />
       ))}
-      <RoleBanner direction={direction} />
+      <RoleBanner direction={direction} consequence={`${direction} rules do nothing`} />
       {licenseStatus === "expired" && (
         <Banner
           tone="danger"

@@ -1,18 +1,16 @@
-import { useSnackbar } from "@/components/ui";
+import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { useSettingsStore } from "@/hooks/use-stores";
 import { useServices } from "@/lib/services/context";
 import type { PauseOption } from "@/lib/settings/pause-options";
 import type { Settings } from "@/lib/settings/types";
-import { getUserMessage } from "@/lib/user-error";
 
 /** Pauses and resumes the incoming rules. A failed write is shown in a snackbar. */
 export function usePause() {
   const { clock } = useServices();
-  const { showSnackbar } = useSnackbar();
+  const showError = useErrorSnackbar();
   const updateSettings = useSettingsStore((state) => state.updateSettings);
 
-  const savePause = (pause: Settings["pause"]) =>
-    updateSettings({ pause }).catch((error) => showSnackbar({ message: getUserMessage(error) }));
+  const savePause = (pause: Settings["pause"]) => updateSettings({ pause }).catch(showError);
 
   return {
     pauseRules(option: PauseOption) {

@@ -1,11 +1,11 @@
 import { useRouter } from "expo-router";
 
 import { useSnackbar } from "@/components/ui";
+import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { useRequestOutgoingAccess } from "@/hooks/use-request-outgoing-access";
 import { useAppStores } from "@/hooks/use-stores";
 import type { Rule } from "@/lib/rules/types";
 import type { CallDirection } from "@/lib/services/call-control";
-import { getUserMessage } from "@/lib/user-error";
 
 /** What the user can do to a rule outside the editor. A failed write is shown in a snackbar. */
 export function useRuleCommands() {
@@ -13,8 +13,7 @@ export function useRuleCommands() {
   const getRulesState = useAppStores().rules.getState;
   const { showSnackbar } = useSnackbar();
   const requestOutgoingAccess = useRequestOutgoingAccess();
-
-  const showError = (error: unknown) => showSnackbar({ message: getUserMessage(error) });
+  const showError = useErrorSnackbar();
 
   function openRule({ id }: Rule) {
     router.navigate({ pathname: "/rule/[id]", params: { id } });

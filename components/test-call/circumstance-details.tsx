@@ -46,7 +46,7 @@ export function CircumstanceDetails(props: CircumstanceDetailsProps) {
           onChangeText={(title) => onChange({ meeting: { ...meeting, title } })}
         />
       )}
-      {options.usesSim && sims.length > 1 && (
+      {sims.length > 1 && (
         <PillGroup
           label={form.direction === "incoming" ? "The call comes in on" : "You dial on"}
           options={sims.map((sim) => ({ value: sim.subscriptionId, label: sim.name }))}

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { toggleItem } from "@/components/rule-editor/pickers/selection";
 import { FilterPill } from "@/components/ui";
 import type { TestOptions } from "@/lib/preview/test-options";
 
@@ -12,9 +13,7 @@ export function CircumstancePills(props: TestFieldProps & { options: TestOptions
   const [firstCalendar] = options.calendars;
 
   function toggleDevice(address: string) {
-    const others = form.bluetoothAddresses.filter((other) => other !== address);
-    const wasConnected = others.length < form.bluetoothAddresses.length;
-    onChange({ bluetoothAddresses: wasConnected ? others : [...others, address] });
+    onChange({ bluetoothAddresses: toggleItem(form.bluetoothAddresses, address) });
   }
 
   return (

@@ -18,6 +18,12 @@ export function NumberField({ form, onChange }: TestFieldProps) {
 
   const setNumber = (text: string) => onChange({ numberText: text, isHidden: false });
 
+  /** The field shows a chosen contact's name, which the first keystroke replaces. */
+  function changeText(text: string) {
+    if (!contact) setNumber(text);
+    else setNumber(contact.name.startsWith(text) ? "" : text.replace(contact.name, ""));
+  }
+
   function openPicker() {
     Keyboard.dismiss();
     setIsPicking(true);
@@ -34,15 +40,16 @@ export function NumberField({ form, onChange }: TestFieldProps) {
       <TextField
         label="Number or contact"
         placeholder={isHidden ? "Hidden" : undefined}
-        value={numberText}
+        value={contact?.name ?? numberText}
+        selectTextOnFocus={contact !== null}
         autoComplete="off"
         inputMode="tel"
         trailing={<IconButton icon="contacts" label="Choose a contact" onPress={openPicker} />}
-        onChangeText={setNumber}
+        onChangeText={changeText}
       />
       {contact && contact.numbers.length > 1 && (
         <PillGroup
-          label={`Numbers of ${contact.name}`}
+          label="Which number"
           options={[...new Set(contact.numbers)].map((value) => ({ value, label: value }))}
           value={numberText}
           onChange={setNumber}

@@ -1,5 +1,6 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
+import { RoleBanner } from "@/components/rules/role-banner";
 import {
   Card,
   ListRow,
@@ -25,9 +26,9 @@ import { getValueOrDefault } from "@/lib/services/reading";
 
 import { CircumstanceDetails } from "./circumstance-details";
 import { CircumstancePills } from "./circumstance-pills";
-import { MissingRoleBanner } from "./missing-role-banner";
 import { NumberField } from "./number-field";
 import { TestResult } from "./test-result";
+import { useTestOptions } from "./use-test-options";
 
 interface TestCallScreenProps {
   direction: CallDirection;
@@ -44,7 +45,7 @@ export function TestCallScreen({ direction, event }: TestCallScreenProps) {
   );
   const updateForm = (update: Partial<TestForm>) =>
     setForm((current) => ({ ...current, ...update }));
-  const options = useMemo(() => listTestOptions(rules, form.direction), [rules, form.direction]);
+  const options = useTestOptions(rules, form.direction);
 
   const sims = getValueOrDefault(useSims().data, []);
   const sim = sims.find((item) => item.subscriptionId === form.subscriptionId) ?? sims[0];
@@ -58,7 +59,10 @@ export function TestCallScreen({ direction, event }: TestCallScreenProps) {
         value={form.direction}
         onChange={(value) => updateForm({ direction: value })}
       />
-      <MissingRoleBanner direction={form.direction} />
+      <RoleBanner
+        direction={form.direction}
+        consequence={`your rules don’t affect real ${form.direction} calls`}
+      />
       <NumberField form={form} onChange={updateForm} />
 
       <SectionLabel>Pretend that</SectionLabel>

@@ -4,6 +4,7 @@ import { CallTrace } from "@/components/history/call-trace";
 import { ErrorState, Icon, LoadingState, Text } from "@/components/ui";
 import { getOutcomeAppearance } from "@/constants/outcomes";
 import { TINT_CLASSES } from "@/constants/theme";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { useTestCall } from "@/hooks/use-test-call";
 import { mergeClassNames } from "@/lib/class-names";
 import { describeCall } from "@/lib/calls/call-description";
@@ -14,6 +15,7 @@ import type { TestForm } from "@/lib/preview/test-form";
 
 function OutcomeCard({ event }: { event: CallEvent }) {
   const { label, icon, tone } = getOutcomeAppearance(event);
+  const isStacked = useStackedLayout();
   return (
     <View
       accessible
@@ -23,7 +25,7 @@ function OutcomeCard({ event }: { event: CallEvent }) {
         TINT_CLASSES[tone],
       )}
     >
-      <Icon name={icon} size={28} color={tone} />
+      {!isStacked && <Icon name={icon} size={28} color={tone} />}
       <View className="flex-1">
         <Text variant="secondary" color="foreground" numberOfLines={2}>
           {describeCall(event)}

@@ -11,7 +11,7 @@ export interface QuestionOption {
   text: string;
 }
 
-/** The circumstances that can change a test's result, because an enabled rule reads them. */
+/** The circumstances that a test offers. */
 export interface TestOptions {
   ssids: string[];
   devices: NamedOption[];
@@ -19,7 +19,6 @@ export interface TestOptions {
   questions: QuestionOption[];
   usesMeetingTitle: boolean;
   usesTime: boolean;
-  usesSim: boolean;
   usesVerification: boolean;
   usesHistory: boolean;
 }
@@ -28,6 +27,7 @@ function listNamedOptions(names: Map<string, string>): NamedOption[] {
   return [...names].map(([id, name]) => ({ id, name }));
 }
 
+/** Lists what can change the result, because an enabled rule reads it. */
 export function listTestOptions(rules: readonly Rule[], direction: CallDirection): TestOptions {
   const activeRules = rules.filter((rule) => rule.enabled && rule.direction === direction);
   const conditions = activeRules.flatMap((rule) => rule.conditions);
@@ -50,9 +50,6 @@ export function listTestOptions(rules: readonly Rule[], direction: CallDirection
     }
   }
 
-  const choosesSim = activeRules.some(({ actions }) =>
-    actions.some(({ type }) => type === "chooseSim" || type === "chooseLastUsedSim"),
-  );
   return {
     ssids: [...ssids],
     devices: listNamedOptions(deviceNames),
@@ -62,8 +59,23 @@ export function listTestOptions(rules: readonly Rule[], direction: CallDirection
       (item) => item.type === "calendarBusy" && item.params.keyword,
     ),
     usesTime: usesCondition("timeWindow"),
-    usesSim: choosesSim || usesCondition("simIs"),
     usesVerification: usesCondition("callerVerificationFailed"),
     usesHistory: usesCondition("repeatCaller") || usesCondition("recentlyDialed"),
+  };
+}
+
+/** Offers the phone's first network, device or calendar where no rule names one. */
+export function addDeviceOptions(
+  options: TestOptions,
+  device: Pick<TestOptions, "ssids" | "devices" | "calendars">,
+): TestOptions {
+  const selectOptions = <Option>(fromRules: Option[], fromDevice: Option[]) =>
+    fromRules.length > 0 ? fromRules : fromDevice.slice(0, 1);
+
+  return {
+    ...options,
+    ssids: selectOptions(options.ssids, device.ssids),
+    devices: selectOptions(options.devices, device.devices),
+    calendars: selectOptions(options.calendars, device.calendars),
   };
 }

@@ -35,17 +35,34 @@ export function formatDaysOfWeek(daysOfWeek: number[]): string {
   );
 }
 
+/** Converts "HH:mm" to "22:00" or "10:00 PM", without the date library that a call would load. */
+export function formatTimeOfDay(time: string, uses24HourClock: boolean): string {
+  if (uses24HourClock) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? "AM" : "PM"}`;
+}
+
+export function formatTimeRange(
+  { startTime, endTime }: { startTime: string; endTime: string },
+  uses24HourClock: boolean,
+): string {
+  return [startTime, endTime].map((time) => formatTimeOfDay(time, uses24HourClock)).join("–");
+}
+
+/** "Work SIM", because a group or a calendar is often named "Work" too. */
 export function formatSimName(
   subscriptionId: number,
   displayNames: Record<string, string> | undefined,
 ): string {
-  return displayNames?.[subscriptionId] ?? `SIM ${subscriptionId}`;
+  const name = displayNames?.[subscriptionId] ?? `SIM ${subscriptionId}`;
+  return /sim(?![a-z])/i.test(name) ? name : `${name} SIM`;
 }
 
 /** The condition as it reads after "IF", negation included: "caller not in Family". */
 export function describeCondition(
   condition: ConditionDefinition,
   direction: CallDirection,
+  uses24HourClock = true,
 ): string {
   const subject = direction === "incoming" ? "caller" : "number";
   const not = condition.negate ? "not " : "";
@@ -76,8 +93,8 @@ export function describeCondition(
     case "question":
       return `you say ${condition.negate ? "no" : "yes"} to “${condition.params.text}”`;
     case "timeWindow": {
-      const { daysOfWeek, startTime, endTime } = condition.params;
-      const hours = `${startTime}–${endTime} ${formatDaysOfWeek(daysOfWeek)}`;
+      const { params } = condition;
+      const hours = `${formatTimeRange(params, uses24HourClock)} ${formatDaysOfWeek(params.daysOfWeek)}`;
       return condition.negate ? `outside ${hours}` : `it’s ${hours}`;
     }
     case "repeatCaller":

@@ -23,10 +23,11 @@ export function describeAction(action: ActionDefinition): string {
 /** The two halves of "IF caller in spam list THEN block". A half is empty in an unfinished draft. */
 export function summarizeRule(
   rule: Pick<RuleDefinition, "direction" | "matchMode" | "conditions" | "actions">,
+  uses24HourClock: boolean,
 ): { conditionText: string; actionText: string } {
   return {
     conditionText: rule.conditions
-      .map((condition) => describeCondition(condition, rule.direction))
+      .map((condition) => describeCondition(condition, rule.direction, uses24HourClock))
       .join(rule.matchMode === "all" ? " and " : " or "),
     actionText: rule.actions.map(describeAction).join(" and "),
   };

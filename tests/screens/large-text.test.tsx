@@ -1,39 +1,39 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 
+import { buildPermissions } from "@/dev/fakes/device-state";
+
+import { openConditionPicker } from "./editor-driver";
 import { renderApp } from "./render-app";
-import { pressButton } from "./spam/spam-actions";
 
-function setFontScale(fontScale: number) {
-  Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale } });
+function isInsideScrollView(element) {
+  if (element === null || element.type === "Modal") return false;
+  return element.type === "RCTScrollView" || isInsideScrollView(element.parent);
 }
 
-async function isInScrollView(text: string) {
-  for (let node = (await screen.findByText(text)).parent; node; node = node.parent) {
-    if (String(node.type) === "RCTScrollView") return true;
-  }
-  return false;
-}
+beforeAll(() => Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale: 2 } }));
 
-describe.each([
-  { fontScale: 1, isScrolling: false },
-  { fontScale: 2, isScrolling: true },
-])("at font scale $fontScale", ({ fontScale, isScrolling }) => {
-  const position = isScrolling ? "scrolls with the content" : "stays in the footer";
-  beforeEach(() => setFontScale(fontScale));
+describe("200% text on a small phone", () => {
+  it("scrolls onboarding's buttons with the text instead of covering it", async () => {
+    await renderApp({ isOnboarded: false });
 
-  it(`the Buy button ${position}`, async () => {
-    await renderApp({ route: "/purchase" });
-
-    expect(await isInScrollView("Buy")).toBe(isScrolling);
+    expect(isInsideScrollView(screen.getByRole("button", { name: "Get started" }))).toBe(true);
   });
 
-  it(`a call's Add to spam list button ${position}`, async () => {
-    const phone = await renderApp({ route: "/history" });
-    await act(() => phone.receiveCall({ number: "+31705550119" }));
+  it("scrolls the editor's summary with the form", async () => {
+    await renderApp({ route: "/rule/new" });
 
-    await pressButton(/^Incoming, /);
+    expect(isInsideScrollView(screen.getByText("THEN"))).toBe(true);
+  });
 
-    expect(await isInScrollView("Add to spam list")).toBe(isScrolling);
+  it("lets the contact picker scroll to its Allow button", async () => {
+    await renderApp({
+      route: "/rule/new",
+      device: { permissions: buildPermissions(["contacts"]) },
+    });
+
+    await openConditionPicker("Contact");
+
+    expect(isInsideScrollView(screen.getByRole("button", { name: "Allow" }))).toBe(true);
   });
 });

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { FilterPill, GroupedCard, ListRow, SectionLabel, Text, Touchable } from "@/components/ui";
 import { mergeClassNames } from "@/lib/class-names";
-import { WEEKDAY_NAMES } from "@/lib/rules/condition-labels";
+import { formatTimeOfDay, WEEKDAY_NAMES } from "@/lib/rules/condition-labels";
 import { useServices } from "@/lib/services/context";
 import { formatCount } from "@/lib/text";
 
@@ -39,7 +39,7 @@ function DayToggle(props: { label: string; selected: boolean; onPress: () => voi
 }
 
 export function TimeWindowPicker({ condition, onChange }: PickerProps<"timeWindow">) {
-  const { timePicker } = useServices();
+  const { locale, timePicker } = useServices();
   const { params } = condition;
 
   async function pickTime(paramName: "startTime" | "endTime") {
@@ -58,14 +58,14 @@ export function TimeWindowPicker({ condition, onChange }: PickerProps<"timeWindo
         <ListRow
           chevron
           title="From"
-          value={params.startTime}
+          value={formatTimeOfDay(params.startTime, locale.uses24HourClock())}
           onPress={() => pickTime("startTime")}
         />
         <ListRow
           chevron
           title="Until"
           subtitle={params.endTime <= params.startTime ? "The next day" : undefined}
-          value={params.endTime}
+          value={formatTimeOfDay(params.endTime, locale.uses24HourClock())}
           onPress={() => pickTime("endTime")}
         />
       </GroupedCard>
