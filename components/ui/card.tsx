@@ -15,7 +15,7 @@ export function Card({ className, ...props }: ViewProps) {
   );
 }
 
-export function Divider() {
+function Divider() {
   return <View className="h-px bg-border" />;
 }
 

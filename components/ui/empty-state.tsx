@@ -33,7 +33,12 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
         )}
       </View>
       <View className="gap-1.5">
-        <Text role="heading" variant={tone ? "title" : "headline"} className="text-center">
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={tone ? "title" : "headline"}
+          className="text-center"
+        >
           {title}
         </Text>
         {message ? (

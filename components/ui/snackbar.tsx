@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Button } from "./button";
 import { Text } from "./text";
 
-export const SNACKBAR_DURATION_MS = 5000;
+const SNACKBAR_DURATION_MS = 5000;
 
 export interface SnackbarOptions {
   message: string;
