@@ -17,9 +17,9 @@ export function PackCard({ pack, isImported, onPreview, onImport }: PackCardProp
   const isStacked = useStackedLayout();
   return (
     <Card className="px-3.5 pb-1.5 pt-3.5">
-      <View className={isStacked ? "gap-2 pb-1" : "flex-row gap-3"}>
-        <IconTile {...getPackTile(pack.id)} />
-        <View className="shrink grow gap-0.5">
+      <View className="flex-row gap-3">
+        {!isStacked && <IconTile {...getPackTile(pack.id)} />}
+        <View className="flex-1 gap-0.5">
           <Text role="heading" variant="rowTitle">
             {pack.title}
           </Text>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { RuleSummary } from "@/components/rules/rule-summary";
 import { Button, Card, IconTile, Text, useSnackbar } from "@/components/ui";
 import { useErrorSnackbar } from "@/components/use-error-snackbar";
+import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { useRulesStore } from "@/hooks/use-stores";
 import { findDuplicateRule } from "@/lib/rules/fingerprint";
 import type { RuleDefinition } from "@/lib/rules/types";
@@ -13,6 +14,7 @@ export function SuggestedRuleCard(props: { definition: RuleDefinition; className
   const { rules, addRule, setRulesEnabled } = useRulesStore();
   const { showSnackbar } = useSnackbar();
   const showError = useErrorSnackbar();
+  const isStacked = useStackedLayout();
   const disabledRule = findDuplicateRule(rules, definition);
 
   const { mutate, isPending } = useMutation({
@@ -27,7 +29,7 @@ export function SuggestedRuleCard(props: { definition: RuleDefinition; className
   return (
     <Card className={className}>
       <View className="flex-row gap-3 px-3.5 pt-3">
-        <IconTile icon="warning" tone="warning" />
+        {!isStacked && <IconTile icon="warning" tone="warning" />}
         <View className="flex-1 gap-0.5">
           <Text variant="rowTitle">No rule blocks your spam list</Text>
           <Text variant="secondary">These numbers still ring until this rule is on:</Text>
