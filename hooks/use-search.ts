@@ -5,13 +5,14 @@ import { buildSearchIndex, type SearchFields, searchItems } from "@/lib/search";
 import { useSettingsStore } from "./use-stores";
 
 /**
- * The items that match `searchText`. A null `searchText` means that the search is closed, and no
- * index is built.
+ * The first `maxCount` items that match `searchText`. A null `searchText` means that the search is
+ * closed, and no index is built.
  */
 export function useSearch<Item>(
   items: Item[],
   searchText: string | null,
   getFields: (item: Item) => SearchFields,
+  maxCount = Infinity,
 ): { matches: Item[]; query: string } {
   const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
   const query = searchText?.trim() ?? "";
@@ -22,8 +23,9 @@ export function useSearch<Item>(
     [isOpen, items, getFields],
   );
   const matches = useMemo(
-    () => (index && query ? searchItems(index, query, homeRegion) : items),
-    [index, query, homeRegion, items],
+    () =>
+      index && query ? searchItems(index, query, homeRegion, maxCount) : items.slice(0, maxCount),
+    [index, query, homeRegion, items, maxCount],
   );
   return { matches, query };
 }

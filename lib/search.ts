@@ -34,17 +34,22 @@ function createNumberMatcher(query: string, homeRegion: RegionCode): (number: st
     number.includes(digits) || number.startsWith(prefix) || coversPattern(number, wholeNumber);
 }
 
-/** Finds items by all the words of `query`, or by part of a national or international number. */
+/**
+ * Finds the first `maxCount` items that have all the words of `query`, or part of a national or
+ * international number.
+ */
 export function searchItems<Item>(
   index: SearchIndex<Item>,
   query: string,
   homeRegion: RegionCode,
+  maxCount = Infinity,
 ): Item[] {
   const words = foldText(query).split(/\s+/).filter(Boolean);
   const matchesNumber = createNumberMatcher(query, homeRegion);
-  return index
-    .filter(
-      ({ text, number }) => matchesNumber(number) || words.every((word) => text.includes(word)),
-    )
-    .map(({ item }) => item);
+  const matches: Item[] = [];
+  for (const { item, text, number } of index) {
+    if (matches.length >= maxCount) break;
+    if (matchesNumber(number) || words.every((word) => text.includes(word))) matches.push(item);
+  }
+  return matches;
 }

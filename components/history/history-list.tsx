@@ -5,8 +5,9 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { EmptyState, LoadingState, SectionLabel } from "@/components/ui";
 import { LONG_LIST_PROPS } from "@/constants/lists";
 import { useResultList } from "@/hooks/use-result-list";
+import { useSearch } from "@/hooks/use-search";
 import { type DayHeader, insertDayHeaders } from "@/lib/history/days";
-import { filterEvents, type HistoryFilter } from "@/lib/history/filters";
+import { filterEvents, getEventSearchFields, type HistoryFilter } from "@/lib/history/filters";
 import type { CallEvent } from "@/lib/history/types";
 import { formatDay } from "@/lib/time-text";
 
@@ -14,13 +15,14 @@ import { HistoryFilters } from "./history-filters";
 import { HistoryRow } from "./history-row";
 import { SevenDayCard } from "./seven-day-card";
 
+/** The list grows by this many calls as it scrolls, so that a keystroke stops searching early. */
+const PAGE_SIZE = 200;
+
 interface HistoryListProps {
-  /** During a search, only the matches. */
   events: CallEvent[];
   isComplete: boolean;
-  isSearching: boolean;
-  /** The search that `events` match. */
-  query: string;
+  /** Null while the search is closed. */
+  searchText: string | null;
   uses24HourClock: boolean;
   todayEpochMs: number;
 }
@@ -28,16 +30,25 @@ interface HistoryListProps {
 export const HistoryList = memo(function HistoryList({
   events,
   isComplete,
-  isSearching,
-  query,
+  searchText,
   uses24HourClock,
   todayEpochMs,
 }: HistoryListProps) {
   const router = useRouter();
   const [filter, setFilter] = useState<HistoryFilter>("all");
-  const items = useMemo(() => insertDayHeaders(filterEvents(events, filter)), [events, filter]);
+  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const filteredEvents = useMemo(() => filterEvents(events, filter), [events, filter]);
+  const { matches, query } = useSearch(filteredEvents, searchText, getEventSearchFields, maxCount);
+  const items = useMemo(() => insertDayHeaders(matches), [matches]);
+  const isSearching = searchText !== null;
   const resultListProps = useResultList(items, query);
   const openCall = useCallback(({ id }: CallEvent) => router.push(`/call/${id}`), [router]);
+
+  function showNextPage() {
+    // While the user types, the list holds only its first rows, and its end is not the page's.
+    const isPageShown = resultListProps.data === items && matches.length === maxCount;
+    if (isPageShown) setMaxCount(maxCount + PAGE_SIZE);
+  }
 
   function renderItem({ item }: { item: DayHeader | CallEvent }) {
     return "dayStartEpochMs" in item ? (
@@ -71,6 +82,7 @@ export const HistoryList = memo(function HistoryList({
       {...resultListProps}
       testID="history-list"
       renderItem={renderItem}
+      onEndReached={showNextPage}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View className="-mb-2 gap-1 pt-1">

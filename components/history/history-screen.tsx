@@ -14,8 +14,6 @@ import {
 } from "@/components/ui";
 import { useCallHistory } from "@/hooks/use-call-history";
 import { useCurrentTime } from "@/hooks/use-current-time";
-import { useSearch } from "@/hooks/use-search";
-import { getEventSearchFields } from "@/lib/history/filters";
 import type { HistoryState } from "@/lib/history/types";
 import { useServices } from "@/lib/services/context";
 
@@ -48,7 +46,6 @@ function FilledHistory({ events, isComplete }: HistoryState) {
   const { lifecycle, locale } = useServices();
   const todayEpochMs = startOfDay(useCurrentTime()).getTime();
   const [searchText, setSearchText] = useState<string | null>(null);
-  const { matches, query } = useSearch(events, searchText, getEventSearchFields);
   const isSearching = searchText !== null;
 
   // Only while focused, so that the back button still leaves a call opened from the results.
@@ -82,10 +79,9 @@ function FilledHistory({ events, isComplete }: HistoryState) {
         />
       )}
       <HistoryList
-        events={matches}
+        events={events}
         isComplete={isComplete}
-        isSearching={isSearching}
-        query={query}
+        searchText={searchText}
         uses24HourClock={locale.uses24HourClock()}
         todayEpochMs={todayEpochMs}
       />
