@@ -1,5 +1,1 @@
-import { OnboardingFlow } from "@/components/onboarding/onboarding-flow";
-
-export default function OnboardingRoute() {
-  return <OnboardingFlow />;
-}
+export { OnboardingFlow as default } from "@/components/onboarding/onboarding-flow";

@@ -1,5 +1,1 @@
-import { PurchaseScreen } from "@/components/purchase/purchase-screen";
-
-export default function PurchaseRoute() {
-  return <PurchaseScreen />;
-}
+export { PurchaseScreen as default } from "@/components/purchase/purchase-screen";

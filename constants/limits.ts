@@ -13,7 +13,7 @@ export const MAX_LIST_FILE_BYTES = 5 * 1024 * 1024;
 export const MAX_BACKUP_FILE_BYTES = 10 * 1024 * 1024;
 
 export const TRIAL_DAYS = 30;
-export const UNDO_TIMEOUT_MS = 5_000;
+export const SNACKBAR_TIMEOUT_MS = 5_000;
 export const QUESTION_TIMEOUT_MS = 10_000;
 /** A second call sooner than this is an automatic redial and does not count as a repeat. */
 export const MIN_REPEAT_INTERVAL_MS = 15_000;

@@ -1,5 +1,1 @@
-import { CatalogueScreen } from "@/components/packs/catalogue-screen";
-
-export default function PacksRoute() {
-  return <CatalogueScreen />;
-}
+export { CatalogueScreen as default } from "@/components/packs/catalogue-screen";

@@ -3,8 +3,8 @@ import { ActivityIndicator } from "react-native";
 
 import { ImportSheet } from "@/components/imports/import-sheet";
 import { GroupedCard, ListRow, SectionLabel } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { useColors } from "@/hooks/use-colors";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 import { useImportFlow } from "@/hooks/use-import-flow";
 import { shareExportFile } from "@/lib/backup/export-file";
 import { readExportFile } from "@/lib/backup/import-file";

@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useState } from "react";
 
-import { ConfirmDialog, useSnackbar } from "@/components/ui";
+import { ConfirmDialog } from "@/components/ui";
+import { useCopyText } from "@/hooks/use-copy-text";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { findNumberOffer, type NumberOffer } from "@/lib/clipboard-offer";
 import { formatPhoneNumber } from "@/lib/phone/format";
 import { useServices } from "@/lib/services/context";
 import { ignoreError } from "@/lib/storage/errors";
-
-import { useCopyText } from "./use-copy-text";
 
 const formatQuestion = (number: string) => `Copy ${formatPhoneNumber(number)}?`;
 

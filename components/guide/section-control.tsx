@@ -1,6 +1,6 @@
 import { PermissionList } from "@/components/settings/permission-list";
 import { Button } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 import { useOpenRoute } from "@/hooks/use-open-route";
 import type { GuideControl } from "@/lib/guide/types";
 import { useServices } from "@/lib/services/context";

@@ -2,8 +2,8 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { ListRow } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { useAlwaysAllow } from "@/hooks/use-always-allow";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 
 export function AlwaysAllowRow({ pattern, callerName }: { pattern: string; callerName: string }) {
   const router = useRouter();

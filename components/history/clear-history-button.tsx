@@ -1,7 +1,8 @@
 import { useState } from "react";
 
-import { ConfirmDialog, IconButton, useSnackbar } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
+import { ConfirmDialog, IconButton } from "@/components/ui";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { useHistoryStore } from "@/hooks/use-stores";
 
 export function ClearHistoryButton() {

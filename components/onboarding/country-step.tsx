@@ -1,7 +1,7 @@
 import { HeroHeading } from "@/components/hero-heading";
 import { HomeCountryRow } from "@/components/settings/home-country-row";
-import { useSaveSettings } from "@/components/settings/use-save-settings";
 import { Button, Card } from "@/components/ui";
+import { useSaveSettings } from "@/hooks/use-save-settings";
 
 import { type StepProps, StepScreen } from "./step-screen";
 

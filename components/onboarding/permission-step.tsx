@@ -2,9 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 
 import { HeroHeading } from "@/components/hero-heading";
 import { Banner, Button, GroupedCard, ListRow } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { PERMISSION_TILES } from "@/constants/permission-appearance";
 import { usePermissionStatuses } from "@/hooks/use-device-queries";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 import { useRequestPermission } from "@/hooks/use-request-permission";
 import type { PermissionName } from "@/lib/services/permissions";
 

@@ -2,7 +2,9 @@ import { useRouter } from "expo-router";
 import { FlatList, View } from "react-native";
 
 import { Banner, ErrorState, Screen, StackHeader, Text } from "@/components/ui";
-import { useImportedPacks, usePackResource } from "@/hooks/use-packs";
+import { useImportedPacks } from "@/hooks/use-imported-packs";
+import { usePackImport } from "@/hooks/use-pack-import";
+import { usePackResource } from "@/hooks/use-pack-resource";
 import { summarizeUnlistedPack } from "@/lib/packs/imported-packs";
 import { CATALOGUE_RESOURCE } from "@/lib/packs/resources";
 import { formatCount } from "@/lib/text";
@@ -10,7 +12,6 @@ import { formatCount } from "@/lib/text";
 import { NoDownloadState, SavedDateLabel, UnreachableBanner } from "./download-states";
 import { PackCard } from "./pack-card";
 import { PackImportSheet } from "./pack-import-sheet";
-import { usePackImport } from "./use-pack-import";
 
 export function CatalogueScreen() {
   const router = useRouter();

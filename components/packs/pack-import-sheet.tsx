@@ -2,8 +2,10 @@ import { useMutation } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
 
 import { ImportSheet } from "@/components/imports/import-sheet";
-import { Button, FieldError, GroupedCard, SectionLabel, Text, useSnackbar } from "@/components/ui";
+import { Button, FieldError, GroupedCard, SectionLabel, Text } from "@/components/ui";
+import type { PackImport } from "@/hooks/use-pack-import";
 import { useRequestOutgoingAccess } from "@/hooks/use-request-outgoing-access";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { useRulesStore } from "@/hooks/use-stores";
 import { listPackRules } from "@/lib/packs/imported-packs";
 import type { Rule } from "@/lib/rules/types";
@@ -11,7 +13,6 @@ import { formatCount } from "@/lib/text";
 import { getUserMessage } from "@/lib/user-error";
 
 import { PackRuleRow } from "./pack-rule-row";
-import type { PackImport } from "./use-pack-import";
 
 const MAX_LISTED_RULE_COUNT = 5;
 

@@ -2,7 +2,9 @@ import { useMemo } from "react";
 
 import { ImportButton } from "@/components/imports/import-button";
 import { Screen, StackHeader } from "@/components/ui";
-import { useImportedPacks, usePackResource } from "@/hooks/use-packs";
+import { useImportedPacks } from "@/hooks/use-imported-packs";
+import { usePackImport } from "@/hooks/use-pack-import";
+import { usePackResource } from "@/hooks/use-pack-resource";
 import { useSettingsStore } from "@/hooks/use-stores";
 import { countItems } from "@/lib/imports/describe-import";
 import { planImport } from "@/lib/imports/plan";
@@ -13,7 +15,6 @@ import { NoDownloadState, SavedDateLabel, UnreachableBanner } from "./download-s
 import { PackContents } from "./pack-contents";
 import { PackImportSheet } from "./pack-import-sheet";
 import { RemovePackButton } from "./remove-pack-button";
-import { usePackImport } from "./use-pack-import";
 
 export function PackScreen({ packId }: { packId: string }) {
   const { download, isFetching, isUnreachable, retry } = usePackResource(

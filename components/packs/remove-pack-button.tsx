@@ -2,8 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 
-import { Button, ConfirmDialog, useSnackbar } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
+import { Button, ConfirmDialog } from "@/components/ui";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { useImportCommands } from "@/hooks/use-stores";
 import { describePackRemoval } from "@/lib/packs/imported-packs";
 import type { Lists } from "@/lib/storage/types";

@@ -3,9 +3,9 @@ import { useEffect, useState } from "react";
 import { FeatureList } from "@/components/feature-list";
 import { HeroHeading } from "@/components/hero-heading";
 import { Button, ListRow, Screen, StackHeader } from "@/components/ui";
+import { usePurchase } from "@/hooks/use-purchase";
 
 import { PurchaseBanner } from "./purchase-banner";
-import { usePurchase } from "./purchase-provider";
 import { RestoreSheet } from "./restore-sheet";
 
 const BUY_LABELS = {

@@ -1,9 +1,8 @@
 import { Banner } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 import { useLicenseStatus } from "@/hooks/use-license-status";
+import { usePurchase } from "@/hooks/use-purchase";
 import { useServices } from "@/lib/services/context";
-
-import { usePurchase } from "./purchase-provider";
 
 /** The result of the last attempt, or else what an ended trial means. */
 export function PurchaseBanner() {

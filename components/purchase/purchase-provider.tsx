@@ -1,15 +1,9 @@
-import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
-import { useStore } from "zustand";
+import { type ReactNode, useEffect, useState } from "react";
 
+import { PurchaseContext } from "@/hooks/use-purchase";
 import { useLicenseStore } from "@/hooks/use-stores";
-import {
-  createPurchaseStore,
-  type PurchaseState,
-  type PurchaseStore,
-} from "@/lib/license/purchase-store";
+import { createPurchaseStore } from "@/lib/license/purchase-store";
 import { useServices } from "@/lib/services/context";
-
-const PurchaseContext = createContext<PurchaseStore | null>(null);
 
 export function PurchaseProvider({ children }: { children: ReactNode }) {
   const { billing, lifecycle } = useServices();
@@ -18,10 +12,4 @@ export function PurchaseProvider({ children }: { children: ReactNode }) {
   // The user frees storage in another app, so each return to this one retries a failed save.
   useEffect(() => lifecycle.subscribeToFocus(store.getState().retrySave), [lifecycle, store]);
   return <PurchaseContext value={store}>{children}</PurchaseContext>;
-}
-
-export function usePurchase(): PurchaseState {
-  const store = useContext(PurchaseContext);
-  if (!store) throw new Error("usePurchase must be called inside PurchaseProvider");
-  return useStore(store);
 }

@@ -1,7 +1,7 @@
+import { usePurchase } from "@/hooks/use-purchase";
 import { useLicenseStore } from "@/hooks/use-stores";
 
 import { OfferScreen } from "./offer-screen";
-import { usePurchase } from "./purchase-provider";
 import { UnlockedScreen } from "./unlocked-screen";
 import { UnsavedUnlockScreen } from "./unsaved-unlock-screen";
 

@@ -2,8 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { BottomSheet, Button, TextField } from "@/components/ui";
-
-import { usePurchase } from "./purchase-provider";
+import { usePurchase } from "@/hooks/use-purchase";
 
 const MAX_CODE_INPUT_LENGTH = 2_000;
 

@@ -1,5 +1,5 @@
-import { useCopyText } from "@/components/clipboard/use-copy-text";
 import { Button, Card, SectionLabel, Text } from "@/components/ui";
+import { useCopyText } from "@/hooks/use-copy-text";
 
 export function UnlockCodeCard({ code }: { code: string }) {
   const copyText = useCopyText();

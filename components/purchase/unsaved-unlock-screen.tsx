@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 
 import { HeroHeading } from "@/components/hero-heading";
 import { Banner, Button, Screen, StackHeader } from "@/components/ui";
+import { usePurchase } from "@/hooks/use-purchase";
 
-import { usePurchase } from "./purchase-provider";
 import { UnlockCodeCard } from "./unlock-code-card";
 
 export function UnsavedUnlockScreen({ code }: { code: string }) {

@@ -3,13 +3,13 @@ import { useController } from "react-hook-form";
 
 import { Button, Card, FieldError, IconButton, ListRow, SectionLabel } from "@/components/ui";
 import { ACTION_APPEARANCES } from "@/constants/rule-appearance";
+import { useItemSheet } from "@/hooks/use-item-sheet";
 import { mergeClassNames } from "@/lib/class-names";
 import { formatSimName } from "@/lib/rules/condition-labels";
 import type { ActionDefinition } from "@/lib/rules/types";
 
 import { ActionSheet } from "./action-sheet";
 import type { SectionProps } from "./conditions-section";
-import { useItemSheet } from "./use-item-sheet";
 
 interface ActionCardProps {
   action: ActionDefinition;

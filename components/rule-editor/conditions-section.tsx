@@ -4,11 +4,11 @@ import { View } from "react-native";
 
 import { Button, FieldError, SectionLabel, SegmentedControl, Text } from "@/components/ui";
 import { MAX_CONDITIONS_PER_RULE } from "@/constants/limits";
+import { useItemSheet } from "@/hooks/use-item-sheet";
 import type { RuleDefinition } from "@/lib/rules/types";
 
 import { ConditionCard } from "./condition-card";
 import { ConditionSheet } from "./condition-sheet";
-import { useItemSheet } from "./use-item-sheet";
 
 const MATCH_MODE_OPTIONS = [
   { value: "all", label: "All" },

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { useRuleCommands } from "@/components/rules/use-rule-commands";
 import { Button, ConfirmDialog } from "@/components/ui";
+import { useRuleCommands } from "@/hooks/use-rule-commands";
 import type { Rule } from "@/lib/rules/types";
 
 export function DeleteRuleButton({ rule, onDeleted }: { rule: Rule; onDeleted: () => void }) {

@@ -4,6 +4,9 @@ import { RuleSummary } from "@/components/rules/rule-summary";
 import { Banner, Button, ConfirmDialog, FieldError, Screen, StackHeader } from "@/components/ui";
 import { MAX_RULE_COUNT } from "@/constants/limits";
 import { useDeviceStatus } from "@/hooks/use-device-status";
+import { useEditorExit } from "@/hooks/use-editor-exit";
+import { useRuleForm } from "@/hooks/use-rule-form";
+import { useSaveRule } from "@/hooks/use-save-rule";
 import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { useRulesStore } from "@/hooks/use-stores";
 import { applyCurrentNames } from "@/lib/rules/targets";
@@ -14,9 +17,6 @@ import { DeleteRuleButton } from "./delete-rule-button";
 import { DraftWarnings } from "./draft-warnings";
 import { ReplayCard } from "./replay-card";
 import { RuleFields } from "./rule-fields";
-import { useEditorExit } from "./use-editor-exit";
-import { useRuleForm } from "./use-rule-form";
-import { useSaveRule } from "./use-save-rule";
 
 interface RuleEditorProps {
   initialValues: RuleDefinition;

@@ -2,11 +2,11 @@ import { Controller } from "react-hook-form";
 
 import { Card, SegmentedControl, SwitchRow, TextField } from "@/components/ui";
 import { DIRECTION_OPTIONS } from "@/constants/directions";
+import type { useRuleForm } from "@/hooks/use-rule-form";
 import type { RuleDefinition } from "@/lib/rules/types";
 
 import { ActionsSection } from "./actions-section";
 import { ConditionsSection } from "./conditions-section";
-import type { useRuleForm } from "./use-rule-form";
 
 interface RuleFieldsProps {
   form: ReturnType<typeof useRuleForm>;

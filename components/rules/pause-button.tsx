@@ -2,11 +2,10 @@ import { useState } from "react";
 
 import { BottomSheet, GroupedCard, IconButton, ListRow, Text } from "@/components/ui";
 import { useCurrentTime } from "@/hooks/use-current-time";
+import { usePause } from "@/hooks/use-pause";
 import { useServices } from "@/lib/services/context";
 import { PAUSE_OPTIONS, type PauseOption } from "@/lib/settings/pause-options";
 import { formatClockTime } from "@/lib/time-text";
-
-import { usePause } from "./use-pause";
 
 export function PauseButton() {
   const { locale } = useServices();

@@ -4,13 +4,13 @@ import { type AccessibilityActionEvent, Pressable, View } from "react-native";
 import { Banner, Card, Icon, IconTile, Switch, Text, Touchable } from "@/components/ui";
 import { getRuleTile } from "@/constants/rule-appearance";
 import { useApplyRemedy } from "@/hooks/use-apply-remedy";
+import { useRuleCommands } from "@/hooks/use-rule-commands";
 import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import type { Rule } from "@/lib/rules/types";
 import type { WarningRemedy } from "@/lib/rules/warnings";
 
 import { RuleSummary } from "./rule-summary";
 import { SwipeToDelete } from "./swipe-to-delete";
-import { useRuleCommands } from "./use-rule-commands";
 
 /** The warning comes as two strings, so that a card whose warning is unchanged is not rendered. */
 interface RuleCardProps {

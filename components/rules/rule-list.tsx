@@ -8,13 +8,13 @@ import DraggableFlatList, {
 import { LONG_LIST_PROPS } from "@/constants/lists";
 import { FLOATING_BUTTON_CLEARANCE } from "@/constants/theme";
 import { useDeviceStatus } from "@/hooks/use-device-status";
+import { useRuleCommands } from "@/hooks/use-rule-commands";
 import type { Rule } from "@/lib/rules/types";
 import { listRuleWarnings } from "@/lib/rules/warnings";
 import type { CallDirection } from "@/lib/services/call-control";
 import { useServices } from "@/lib/services/context";
 
 import { RuleCard } from "./rule-card";
-import { useRuleCommands } from "./use-rule-commands";
 
 /** Leaves shorter vertical moves to the scroll view, and horizontal ones to the swipe. */
 const DRAG_START_DISTANCE = 10;

@@ -3,6 +3,7 @@ import { useRouter } from "expo-router";
 import { Banner } from "@/components/ui";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useLicenseStatus } from "@/hooks/use-license-status";
+import { usePause } from "@/hooks/use-pause";
 import { useSettingsStore, useStorageNoticesStore } from "@/hooks/use-stores";
 import type { CallDirection } from "@/lib/services/call-control";
 import { useServices } from "@/lib/services/context";
@@ -11,7 +12,6 @@ import { formatCount } from "@/lib/text";
 import { formatClockTime } from "@/lib/time-text";
 
 import { RoleBanner } from "./role-banner";
-import { usePause } from "./use-pause";
 
 /** Every banner that applies to the tab, the most serious first. */
 export function RulesBanners({ direction }: { direction: CallDirection }) {

@@ -1,6 +1,6 @@
 import { SwitchRow } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { usePermissionStatuses } from "@/hooks/use-device-queries";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 import { useRequestPermission } from "@/hooks/use-request-permission";
 import { useSettingsStore } from "@/hooks/use-stores";
 

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 
-import { useSnackbar } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { useSettingsStore } from "@/hooks/use-stores";
 import { HIDE_PREFIXES, type HidePrefix } from "@/lib/phone/hide-prefix";
 

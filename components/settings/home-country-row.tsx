@@ -2,11 +2,10 @@ import { useState } from "react";
 
 import { CountryList } from "@/components/pickers/country-list";
 import { BottomSheet, ListRow } from "@/components/ui";
+import { useSaveSettings } from "@/hooks/use-save-settings";
 import { useSettingsStore } from "@/hooks/use-stores";
 import type { RegionCode } from "@/lib/phone/region";
 import { getRegionName } from "@/lib/phone/region-names";
-
-import { useSaveSettings } from "./use-save-settings";
 
 export function HomeCountryRow() {
   const { homeRegion, homeCountryCode } = useSettingsStore((state) => state.settings);

@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
 import { Button, Chip, ListRow, Text } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { PERMISSION_TILES } from "@/constants/permission-appearance";
 import { PERMISSION_LABELS } from "@/constants/permission-labels";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 import { useRequestPermission } from "@/hooks/use-request-permission";
 import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { useRulesStore } from "@/hooks/use-stores";

@@ -1,11 +1,11 @@
 import { GroupedCard, SectionLabel, SwitchRow } from "@/components/ui";
+import { useSaveSettings } from "@/hooks/use-save-settings";
 import { useSettingsStore } from "@/hooks/use-stores";
 
 import { BlockedCallNotificationRow } from "./blocked-call-notification-row";
 import { HidePrefixRow } from "./hide-prefix-row";
 import { HomeCountryRow } from "./home-country-row";
 import { RetentionRow } from "./retention-row";
-import { useSaveSettings } from "./use-save-settings";
 
 export function PreferencesSection() {
   const autoFormat = useSettingsStore((state) => state.settings.autoFormat);

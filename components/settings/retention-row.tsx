@@ -1,11 +1,11 @@
 import { useState } from "react";
 
 import { ConfirmDialog } from "@/components/ui";
+import { useSaveSettings } from "@/hooks/use-save-settings";
 import { useSettingsStore } from "@/hooks/use-stores";
 import { RETENTION_DAY_OPTIONS, type RetentionDays } from "@/lib/settings/types";
 
 import { ChoiceRow } from "./choice-row";
-import { useSaveSettings } from "./use-save-settings";
 
 const OPTIONS = RETENTION_DAY_OPTIONS.map((value) => ({ value, label: `${value} days` }));
 

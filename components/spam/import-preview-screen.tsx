@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { Button, FieldError, Screen, StackHeader, useSnackbar } from "@/components/ui";
+import { Button, FieldError, Screen, StackHeader } from "@/components/ui";
 import { useCoveredContacts } from "@/hooks/use-covered-contacts";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { useImportCommands } from "@/hooks/use-stores";
 import type { SpamImportPreview } from "@/lib/spam/import-preview";
 import { formatCount } from "@/lib/text";

@@ -2,9 +2,10 @@ import { useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
-import { BottomSheet, Button, ConfirmDialog, FieldError, useSnackbar } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
+import { BottomSheet, Button, ConfirmDialog, FieldError } from "@/components/ui";
 import { useCoveredContacts } from "@/hooks/use-covered-contacts";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { useSettingsStore, useSpamStore } from "@/hooks/use-stores";
 import { formatPattern } from "@/lib/phone/format";
 import { parsePattern } from "@/lib/phone/pattern";

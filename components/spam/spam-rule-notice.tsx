@@ -1,12 +1,12 @@
 import { useRouter } from "expo-router";
 import { memo } from "react";
 
-import { usePause } from "@/components/rules/use-pause";
 import { Banner } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { usePermissionStatuses } from "@/hooks/use-device-queries";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 import { useLicenseStatus } from "@/hooks/use-license-status";
+import { usePause } from "@/hooks/use-pause";
 import { useRequestPermission } from "@/hooks/use-request-permission";
 import { useRulesStore, useSettingsStore } from "@/hooks/use-stores";
 import { isPaused } from "@/lib/settings/pause";

@@ -2,8 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import { View } from "react-native";
 
 import { RuleSummary } from "@/components/rules/rule-summary";
-import { Button, Card, IconTile, Text, useSnackbar } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
+import { Button, Card, IconTile, Text } from "@/components/ui";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { useRulesStore } from "@/hooks/use-stores";
 import { findDuplicateRule } from "@/lib/rules/fingerprint";

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { CallEventGate } from "@/components/history/call-event-gate";
 import { RoleBanner } from "@/components/rules/role-banner";
 import {
   Card,
@@ -13,6 +14,7 @@ import {
 import { DIRECTION_OPTIONS } from "@/constants/directions";
 import { useSims } from "@/hooks/use-device-queries";
 import { useRulesStore } from "@/hooks/use-stores";
+import { useTestOptions } from "@/hooks/use-test-options";
 import type { CallEvent } from "@/lib/history/types";
 import {
   createTestForm,
@@ -28,15 +30,14 @@ import { CircumstanceDetails } from "./circumstance-details";
 import { CircumstancePills } from "./circumstance-pills";
 import { NumberField } from "./number-field";
 import { TestResult } from "./test-result";
-import { useTestOptions } from "./use-test-options";
 
-interface TestCallScreenProps {
+interface TestCallFormProps {
   direction: CallDirection;
   /** A past call to start from. */
   event?: CallEvent;
 }
 
-export function TestCallScreen({ direction, event }: TestCallScreenProps) {
+function TestCallForm({ direction, event }: TestCallFormProps) {
   const rules = useRulesStore((state) => state.rules);
   const [form, setForm] = useState(() =>
     event
@@ -93,5 +94,21 @@ export function TestCallScreen({ direction, event }: TestCallScreenProps) {
         {options.usesHistory && " Rules about earlier calls use your real history."}
       </Text>
     </Screen>
+  );
+}
+
+interface TestCallScreenProps {
+  direction?: CallDirection;
+  /** A history event that fills in the form. */
+  eventId?: string;
+}
+
+export function TestCallScreen({ direction = "incoming", eventId }: TestCallScreenProps) {
+  if (!eventId) return <TestCallForm direction={direction} />;
+
+  return (
+    <CallEventGate eventId={eventId} title="Test a call">
+      {(event) => <TestCallForm direction={event.direction} event={event} />}
+    </CallEventGate>
   );
 }

@@ -1,24 +1,18 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
+
+import { SNACKBAR_TIMEOUT_MS } from "@/constants/limits";
+import {
+  type SnackbarControls,
+  SnackbarControlsContext,
+  type SnackbarOptions,
+  useSnackbar,
+} from "@/hooks/use-snackbar";
+
 import { Button } from "./button";
 import { Text } from "./text";
 
-const SNACKBAR_DURATION_MS = 5000;
-
-export interface SnackbarOptions {
-  message: string;
-  actionLabel?: string;
-  onAction?: () => void;
-}
-
-interface SnackbarControls {
-  /** Replaces the visible snackbar, if there is one. */
-  showSnackbar: (options: SnackbarOptions) => void;
-  hideSnackbar: () => void;
-}
-
-// Two contexts, so that showing a snackbar does not render its callers again.
-const ControlsContext = createContext<SnackbarControls | null>(null);
+// Separate from the controls, so that showing a snackbar does not render its callers again.
 const SnackbarContext = createContext<SnackbarOptions | null>(null);
 
 /** Holds the snackbar above the navigator, so that it survives navigation. */
@@ -35,21 +29,15 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!snackbar) return undefined;
-    const timeout = setTimeout(controls.hideSnackbar, SNACKBAR_DURATION_MS);
+    const timeout = setTimeout(controls.hideSnackbar, SNACKBAR_TIMEOUT_MS);
     return () => clearTimeout(timeout);
   }, [snackbar, controls]);
 
   return (
-    <ControlsContext value={controls}>
+    <SnackbarControlsContext value={controls}>
       <SnackbarContext value={snackbar}>{children}</SnackbarContext>
-    </ControlsContext>
+    </SnackbarControlsContext>
   );
-}
-
-export function useSnackbar(): SnackbarControls {
-  const controls = useContext(ControlsContext);
-  if (!controls) throw new Error("useSnackbar must be called inside SnackbarProvider");
-  return controls;
 }
 
 /** Draws the current snackbar. The focused `Screen` renders it above its footer or the tab bar. */

@@ -1,7 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
-import { MAX_RULE_COUNT, UNDO_TIMEOUT_MS } from "@/constants/limits";
+import { MAX_RULE_COUNT, SNACKBAR_TIMEOUT_MS } from "@/constants/limits";
 import { buildPermissions } from "@/dev/fakes/device-state";
 import { buildAction, buildCondition, buildRule } from "@/tests/support/builders";
 
@@ -126,7 +126,7 @@ describe("accessibility actions", () => {
     await renderWithRules([SPAM_RULE]);
 
     await runCardAction("Block spam", "delete");
-    await advanceTime(UNDO_TIMEOUT_MS);
+    await advanceTime(SNACKBAR_TIMEOUT_MS);
 
     expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
   });

@@ -1,6 +1,9 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Button, Screen, useSnackbar } from "@/components/ui";
+
+import { Button, Screen } from "@/components/ui";
+import { useSnackbar } from "@/hooks/use-snackbar";
+
 import { renderRoutes } from "./render-routes";
 
 async function showUndoSnackbar(onAction = () => {}) {

@@ -1,8 +1,8 @@
 import { useRouter } from "expo-router";
 
-import { useSnackbar } from "@/components/ui";
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 import { useRequestOutgoingAccess } from "@/hooks/use-request-outgoing-access";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { useAppStores } from "@/hooks/use-stores";
 import type { Rule } from "@/lib/rules/types";
 import type { CallDirection } from "@/lib/services/call-control";

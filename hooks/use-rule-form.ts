@@ -2,11 +2,10 @@ import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { useSettingsStore } from "@/hooks/use-stores";
+import { createRuleResolver } from "@/lib/rules/form-resolver";
 import { suggestRuleName } from "@/lib/rules/name-suggestion";
 import type { RuleDefinition } from "@/lib/rules/types";
 import type { CallDirection } from "@/lib/services/call-control";
-
-import { createRuleResolver } from "./rule-resolver";
 
 const VALIDATED_FIELD_NAMES = ["name", "conditions", "actions"] as const;
 

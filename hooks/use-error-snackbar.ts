@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { useSnackbar } from "@/components/ui";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { getUserMessage } from "@/lib/user-error";
 
 export function useErrorSnackbar() {

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { useSnackbar } from "@/components/ui";
+import { useSnackbar } from "@/hooks/use-snackbar";
 import { useServices } from "@/lib/services/context";
 
 /** Returns a function that writes to the clipboard and reports the result. */

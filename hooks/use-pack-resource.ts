@@ -1,13 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
 
 import { downloadResource, readCachedResource } from "@/lib/packs/client";
-import { getImportedPackIds } from "@/lib/packs/imported-packs";
 import type { PackResource } from "@/lib/packs/resources";
 import { useServices } from "@/lib/services/context";
-
-import { useSpamList } from "./use-spam-list";
-import { useRulesStore } from "./use-stores";
 
 /** Shows the cached copy at once, and replaces it when the download succeeds. */
 export function usePackResource<Value>(resource: PackResource<Value>) {
@@ -27,14 +22,4 @@ export function usePackResource<Value>(resource: PackResource<Value>) {
     isUnreachable: remote.isError && !remote.isFetching,
     retry: () => void remote.refetch(),
   };
-}
-
-/** The stored rules and spam entries, and the packs that they belong to. */
-export function useImportedPacks() {
-  const rules = useRulesStore((state) => state.rules);
-  const { entries: spamEntries, status } = useSpamList();
-
-  const lists = useMemo(() => ({ rules, spamEntries }), [rules, spamEntries]);
-  const importedPackIds = useMemo(() => getImportedPackIds(lists), [lists]);
-  return { lists, importedPackIds, isLoading: status === "loading" };
 }

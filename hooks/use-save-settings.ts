@@ -1,4 +1,4 @@
-import { useErrorSnackbar } from "@/components/use-error-snackbar";
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 import { useSettingsStore } from "@/hooks/use-stores";
 import type { SettingsUpdate } from "@/lib/settings/types";
 
