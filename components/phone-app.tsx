@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { enableForegroundNotifications } from "@/lib/platform/notification-setup";
 import { dismissStaleQuestions } from "@/lib/platform/question-prompt";
 import { services } from "@/lib/platform/services";
+import { ignoreError } from "@/lib/storage/errors";
 
 import { AppRoot } from "./app-root";
 
@@ -10,7 +11,7 @@ import { AppRoot } from "./app-root";
 export function PhoneApp() {
   useEffect(() => {
     enableForegroundNotifications();
-    void dismissStaleQuestions();
+    dismissStaleQuestions().catch(ignoreError);
   }, []);
 
   return <AppRoot services={services} />;

@@ -1,15 +1,19 @@
+import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
+import { useRequestPermission } from "@/hooks/use-request-permission";
 import type { WarningRemedy } from "@/lib/rules/warnings";
 import { useServices } from "@/lib/services/context";
 
-import { useRequestPermission } from "./use-request-permission";
-
-/** Returns the handler of a warning's "Fix" button, for the remedies that lie outside the app. */
+/**
+ * Returns the handler of a "Fix" or "Allow" button, which requests a permission or opens the
+ * location settings. A failure is shown in a snackbar.
+ */
 export function useApplyRemedy() {
   const { links } = useServices();
   const requestPermission = useRequestPermission();
+  const showError = useErrorSnackbar();
 
-  return async function applyRemedy(remedy: Exclude<WarningRemedy, "editor">): Promise<void> {
-    if (remedy === "locationSettings") await links.openLocationSettings();
-    else await requestPermission(remedy);
+  return function applyRemedy(remedy: Exclude<WarningRemedy, "editor">): void {
+    if (remedy === "locationSettings") links.openLocationSettings().catch(showError);
+    else requestPermission(remedy).catch(showError);
   };
 }

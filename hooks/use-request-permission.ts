@@ -10,7 +10,7 @@ import { DEVICE_QUERY_KEY } from "./use-device-queries";
 export const LocationDisclosureContext = createContext(async () => false);
 
 /**
- * Returns the handler of an "Allow" or "Fix" button: the system dialog, or else system settings.
+ * Returns a function that opens the system dialog, or else system settings, and may reject.
  * Pass `isLocationDisclosed` from a screen that shows `LOCATION_DISCLOSURE` itself.
  */
 export function useRequestPermission({ isLocationDisclosed = false } = {}) {

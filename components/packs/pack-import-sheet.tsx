@@ -9,6 +9,7 @@ import { useSnackbar } from "@/hooks/use-snackbar";
 import { useRulesStore } from "@/hooks/use-stores";
 import { listPackRules } from "@/lib/packs/imported-packs";
 import type { Rule } from "@/lib/rules/types";
+import { ignoreError } from "@/lib/storage/errors";
 import { formatCount } from "@/lib/text";
 import { getUserMessage } from "@/lib/user-error";
 
@@ -54,7 +55,8 @@ export function PackImportSheet({ flow, lastPack, importPack }: PackImport) {
     async onSuccess(_result, selectedRules) {
       flow.closeSheet();
       const outgoingRule = selectedRules.find(({ direction }) => direction === "outgoing");
-      if (outgoingRule) await requestOutgoingAccess(outgoingRule);
+      // The rules are enabled either way, and their cards report a missing permission.
+      if (outgoingRule) await requestOutgoingAccess(outgoingRule).catch(ignoreError);
       const direction = outgoingRule?.direction ?? "incoming";
       showSnackbar({
         message: `${formatCount(selectedRules.length, "rule is", "rules are")} on`,

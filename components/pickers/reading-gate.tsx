@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { Button, EmptyState, ErrorState, type IconName, LoadingState } from "@/components/ui";
 import { PERMISSION_LABELS } from "@/constants/permission-labels";
-import { useRequestPermission } from "@/hooks/use-request-permission";
+import { useApplyRemedy } from "@/hooks/use-apply-remedy";
 import type { PermissionName } from "@/lib/services/permissions";
 import type { Reading } from "@/lib/services/reading";
 
@@ -23,7 +23,7 @@ interface ReadingGateProps<Value> {
 
 /** Renders a device read's loading, permission and failure states, and `children` once it has a value. */
 export function ReadingGate<Value>({ query, permission, children }: ReadingGateProps<Value>) {
-  const requestPermission = useRequestPermission();
+  const applyRemedy = useApplyRemedy();
   const { icon, noun, reason } = SOURCES[permission];
 
   if (query.isPending) return <LoadingState />;
@@ -38,7 +38,7 @@ export function ReadingGate<Value>({ query, permission, children }: ReadingGateP
       title={`Needs ${PERMISSION_LABELS[permission].requirement}`}
       message={`Ringrule reads your ${noun} ${reason}. Nothing leaves this phone.`}
     >
-      <Button variant="tonal" label="Allow" onPress={() => requestPermission(permission)} />
+      <Button variant="tonal" label="Allow" onPress={() => applyRemedy(permission)} />
     </EmptyState>
   );
 }

@@ -1,7 +1,7 @@
 import { Banner, GroupedCard, ListRow } from "@/components/ui";
 import { ACTION_APPEARANCES } from "@/constants/rule-appearance";
+import { useApplyRemedy } from "@/hooks/use-apply-remedy";
 import { useSims } from "@/hooks/use-device-queries";
-import { useRequestPermission } from "@/hooks/use-request-permission";
 import { ACTION_TYPES_BY_DIRECTION, areActionsConflicting } from "@/lib/rules/compatibility";
 import type { ActionDefinition, ActionType } from "@/lib/rules/types";
 import { SIM_CHOICE_UNSUPPORTED_MESSAGE } from "@/lib/rules/warnings";
@@ -12,7 +12,7 @@ import { getValueOrDefault } from "@/lib/services/reading";
 /** Says why the SIM actions are missing, unless the phone simply has one SIM. */
 function HiddenSimsBanner() {
   const { canChooseSim } = useServices().sims.getCapabilities();
-  const requestPermission = useRequestPermission();
+  const applyRemedy = useApplyRemedy();
   const { data: sims, refetch } = useSims();
 
   if (!sims || (sims.isAvailable && sims.value.length < 2)) return null;
@@ -23,7 +23,7 @@ function HiddenSimsBanner() {
       icon="sim-card"
       message="Choosing a SIM needs phone access"
       actionLabel="Allow access"
-      onAction={() => requestPermission("phone")}
+      onAction={() => applyRemedy("phone")}
     />
   ) : (
     <Banner

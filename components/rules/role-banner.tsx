@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { Banner, Button } from "@/components/ui";
 import { PERMISSION_LABELS } from "@/constants/permission-labels";
+import { useApplyRemedy } from "@/hooks/use-apply-remedy";
 import { usePermissionStatuses } from "@/hooks/use-device-queries";
-import { useRequestPermission } from "@/hooks/use-request-permission";
 import { ROLE_BY_DIRECTION } from "@/lib/rules/required-permissions";
 import type { CallDirection } from "@/lib/services/call-control";
 
@@ -17,7 +17,7 @@ interface RoleBannerProps {
 /** Stays for as long as the role that the direction's rules need is missing. */
 export function RoleBanner({ direction, consequence }: RoleBannerProps) {
   const router = useRouter();
-  const requestPermission = useRequestPermission();
+  const applyRemedy = useApplyRemedy();
   const statuses = usePermissionStatuses().data;
   const role = ROLE_BY_DIRECTION[direction];
   if (!statuses || statuses[role] === "granted") return null;
@@ -38,13 +38,7 @@ export function RoleBanner({ direction, consequence }: RoleBannerProps) {
           label="Read the guide"
           onPress={() => router.navigate("/guide/roles")}
         />
-        <Button
-          pill
-          variant="text"
-          color="danger"
-          label="Fix"
-          onPress={() => requestPermission(role)}
-        />
+        <Button pill variant="text" color="danger" label="Fix" onPress={() => applyRemedy(role)} />
       </View>
     </View>
   );

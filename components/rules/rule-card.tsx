@@ -52,7 +52,7 @@ export const RuleCard = memo(function RuleCard({
 
   function fixWarning() {
     if (warningRemedy === "editor") openRule(rule);
-    else if (warningRemedy) void applyRemedy(warningRemedy);
+    else if (warningRemedy) applyRemedy(warningRemedy);
   }
 
   return (

@@ -3,8 +3,7 @@ import { View } from "react-native";
 import { Button, Chip, ListRow, Text } from "@/components/ui";
 import { PERMISSION_TILES } from "@/constants/permission-appearance";
 import { PERMISSION_LABELS } from "@/constants/permission-labels";
-import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
-import { useRequestPermission } from "@/hooks/use-request-permission";
+import { useApplyRemedy } from "@/hooks/use-apply-remedy";
 import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { useRulesStore } from "@/hooks/use-stores";
 import { listRequiredPermissions } from "@/lib/rules/required-permissions";
@@ -19,8 +18,7 @@ interface PermissionRowProps {
 
 export function PermissionRow({ name, status }: PermissionRowProps) {
   const { title } = PERMISSION_LABELS[name];
-  const requestPermission = useRequestPermission();
-  const showError = useErrorSnackbar();
+  const applyRemedy = useApplyRemedy();
   const isStacked = useStackedLayout();
   const ruleCount = useRulesStore(
     ({ rules }) =>
@@ -37,7 +35,7 @@ export function PermissionRow({ name, status }: PermissionRowProps) {
       variant="tonal"
       label="Fix"
       aria-label={`Fix ${title}`}
-      onPress={() => requestPermission(name).catch(showError)}
+      onPress={() => applyRemedy(name)}
     />
   ) : (
     status && <Chip tone="success" icon="check" label="On" />

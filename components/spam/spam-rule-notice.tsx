@@ -2,12 +2,11 @@ import { useRouter } from "expo-router";
 import { memo } from "react";
 
 import { Banner } from "@/components/ui";
+import { useApplyRemedy } from "@/hooks/use-apply-remedy";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { usePermissionStatuses } from "@/hooks/use-device-queries";
-import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 import { useLicenseStatus } from "@/hooks/use-license-status";
 import { usePause } from "@/hooks/use-pause";
-import { useRequestPermission } from "@/hooks/use-request-permission";
 import { useRulesStore, useSettingsStore } from "@/hooks/use-stores";
 import { isPaused } from "@/lib/settings/pause";
 import { buildSpamRule, isWorkingSpamRule } from "@/lib/spam/spam-rule";
@@ -20,11 +19,10 @@ export const SpamRuleNotice = memo(function SpamRuleNotice({ className }: { clas
   const rules = useRulesStore((state) => state.rules);
   const license = useLicenseStatus();
   const { data: statuses } = usePermissionStatuses();
-  const requestPermission = useRequestPermission();
+  const applyRemedy = useApplyRemedy();
   const pause = useSettingsStore((state) => state.settings.pause);
   const { resumeRules } = usePause();
   const epochMs = useCurrentTime();
-  const showError = useErrorSnackbar();
 
   if (!statuses) return null;
   if (!rules.some((rule) => isWorkingSpamRule(rule, statuses))) {
@@ -38,7 +36,7 @@ export const SpamRuleNotice = memo(function SpamRuleNotice({ className }: { clas
         message="Call screening is off, so spam numbers still ring"
         actionLabel="Fix"
         className={className}
-        onAction={() => requestPermission("callScreening").catch(showError)}
+        onAction={() => applyRemedy("callScreening")}
       />
     );
   }

@@ -1,10 +1,10 @@
 import { useState } from "react";
 
-import { BottomSheet, Button, Card, FilterPill, ListRow } from "@/components/ui";
-import { getWeekTime, resolveWeekTime, type WeekTime } from "@/lib/preview/test-form";
-import { WEEKDAY_NAMES } from "@/lib/rules/condition-labels";
+import { TimeRow } from "@/components/pickers/time-row";
+import { BottomSheet, Button, Card, FilterPill } from "@/components/ui";
+import { getWeekTime, type WeekTime } from "@/lib/preview/test-form";
+import { formatTimeOfDay, WEEKDAY_NAMES } from "@/lib/rules/condition-labels";
 import { useServices } from "@/lib/services/context";
-import { formatClockTime } from "@/lib/time-text";
 
 import { PillGroup } from "./pill-group";
 import type { TestFieldProps } from "./types";
@@ -12,19 +12,13 @@ import type { TestFieldProps } from "./types";
 const DAY_OPTIONS = WEEKDAY_NAMES.map((label, index) => ({ label, value: index + 1 }));
 
 export function TimePill({ form, onChange }: TestFieldProps) {
-  const { clock, locale, timePicker } = useServices();
+  const { clock, locale } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
-  const currentEpochMs = clock.getEpochMs();
-  const weekTime = form.weekTime ?? getWeekTime(currentEpochMs);
-  const time = formatClockTime(resolveWeekTime(weekTime, currentEpochMs), locale.uses24HourClock());
+  const weekTime = form.weekTime ?? getWeekTime(clock.getEpochMs());
+  const timeLabel = formatTimeOfDay(weekTime.time, locale.uses24HourClock());
   const updateTime = (update: Partial<WeekTime>) =>
     onChange({ weekTime: { ...weekTime, ...update } });
-
-  async function pickTime() {
-    const pickedTime = await timePicker.pickTime(weekTime.time);
-    if (pickedTime !== null) updateTime({ time: pickedTime });
-  }
 
   function resetTime() {
     onChange({ weekTime: null });
@@ -36,7 +30,7 @@ export function TimePill({ form, onChange }: TestFieldProps) {
       <FilterPill
         role="button"
         icon="schedule"
-        label={form.weekTime ? `${WEEKDAY_NAMES[weekTime.dayOfWeek - 1]} ${time}` : "Now"}
+        label={form.weekTime ? `${WEEKDAY_NAMES[weekTime.dayOfWeek - 1]} ${timeLabel}` : "Now"}
         accessibilityHint="Choose a day and time"
         selected={form.weekTime !== null}
         onPress={() => setIsOpen(true)}
@@ -59,7 +53,12 @@ export function TimePill({ form, onChange }: TestFieldProps) {
           onChange={(dayOfWeek) => updateTime({ dayOfWeek })}
         />
         <Card>
-          <ListRow chevron icon="schedule" title="Time" value={time} onPress={pickTime} />
+          <TimeRow
+            icon="schedule"
+            title="Time"
+            time={weekTime.time}
+            onChange={(time) => updateTime({ time })}
+          />
         </Card>
       </BottomSheet>
     </>

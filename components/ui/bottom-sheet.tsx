@@ -1,11 +1,14 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { Animated, PanResponder, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import { MAX_BAR_TEXT_SCALE } from "@/constants/theme";
 import { mergeClassNames } from "@/lib/class-names";
+
 import { IconButton } from "./icon-button";
 import { KeyboardPadding } from "./keyboard-padding";
 import { Overlay } from "./overlay";
+import { SnackbarOutlet, SnackbarProvider } from "./snackbar";
 import { Text } from "./text";
 
 const TOP_MARGIN = 32;
@@ -105,15 +108,19 @@ export function BottomSheet({
                 </Text>
               </View>
             </View>
-            {fullHeight ? (
-              <View className="flex-1">{children}</View>
-            ) : (
-              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-                <View className={mergeClassNames("gap-2.5 px-4", footer ? "pb-1" : "pb-6")}>
-                  {children}
-                </View>
-              </ScrollView>
-            )}
+            {/* The sheet covers the screen's snackbar, so its content gets its own. */}
+            <SnackbarProvider>
+              {fullHeight ? (
+                <View className="flex-1">{children}</View>
+              ) : (
+                <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+                  <View className={mergeClassNames("gap-2.5 px-4", footer ? "pb-1" : "pb-6")}>
+                    {children}
+                  </View>
+                </ScrollView>
+              )}
+              <SnackbarOutlet className="mx-4 mb-3 mt-2" />
+            </SnackbarProvider>
             {footer ? <View className="gap-2 px-4 pb-4 pt-3">{footer}</View> : null}
           </View>
         </Animated.View>

@@ -8,6 +8,7 @@ import {
   type SnackbarOptions,
   useSnackbar,
 } from "@/hooks/use-snackbar";
+import { mergeClassNames } from "@/lib/class-names";
 
 import { Button } from "./button";
 import { Text } from "./text";
@@ -15,7 +16,7 @@ import { Text } from "./text";
 // Separate from the controls, so that showing a snackbar does not render its callers again.
 const SnackbarContext = createContext<SnackbarOptions | null>(null);
 
-/** Holds the snackbar above the navigator, so that it survives navigation. */
+/** The root layout has one, so that a snackbar survives navigation, and so has each sheet. */
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null);
   const controls = useMemo<SnackbarControls>(
@@ -40,8 +41,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Draws the current snackbar. The focused `Screen` renders it above its footer or the tab bar. */
-export function SnackbarOutlet() {
+/** Draws the current snackbar. The focused `Screen` and each sheet render it above their footer. */
+export function SnackbarOutlet({ className }: { className?: string }) {
   const snackbar = useContext(SnackbarContext);
   const { hideSnackbar } = useSnackbar();
 
@@ -54,7 +55,12 @@ export function SnackbarOutlet() {
   return (
     <View aria-live="polite" collapsable={false}>
       {snackbar && (
-        <View className="mt-4 min-h-12 flex-row items-center rounded-xl bg-foreground">
+        <View
+          className={mergeClassNames(
+            "mt-4 min-h-12 flex-row items-center rounded-xl bg-foreground",
+            className,
+          )}
+        >
           <Text color="background" className="flex-1 px-4 py-3">
             {snackbar.message}
           </Text>

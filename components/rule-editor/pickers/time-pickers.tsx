@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
-import { FilterPill, GroupedCard, ListRow, SectionLabel, Text, Touchable } from "@/components/ui";
+import { TimeRow } from "@/components/pickers/time-row";
+import { FilterPill, GroupedCard, SectionLabel, Text, Touchable } from "@/components/ui";
 import { mergeClassNames } from "@/lib/class-names";
-import { formatTimeOfDay, WEEKDAY_NAMES } from "@/lib/rules/condition-labels";
-import { useServices } from "@/lib/services/context";
+import { WEEKDAY_NAMES } from "@/lib/rules/condition-labels";
 import { formatCount } from "@/lib/text";
 
 import { toggleItem } from "./selection";
@@ -39,34 +39,28 @@ function DayToggle(props: { label: string; selected: boolean; onPress: () => voi
 }
 
 export function TimeWindowPicker({ condition, onChange }: PickerProps<"timeWindow">) {
-  const { locale, timePicker } = useServices();
   const { params } = condition;
 
-  async function pickTime(paramName: "startTime" | "endTime") {
-    const time = await timePicker.pickTime(params[paramName]);
-    if (time !== null) onChange({ ...condition, params: { ...params, [paramName]: time } });
-  }
+  const updateParams = (update: Partial<typeof params>) =>
+    onChange({ ...condition, params: { ...params, ...update } });
 
   function toggleDay(isoDay: number) {
-    const daysOfWeek = toggleItem(params.daysOfWeek, isoDay).sort();
-    onChange({ ...condition, params: { ...params, daysOfWeek } });
+    updateParams({ daysOfWeek: toggleItem(params.daysOfWeek, isoDay).sort() });
   }
 
   return (
     <>
       <GroupedCard>
-        <ListRow
-          chevron
+        <TimeRow
           title="From"
-          value={formatTimeOfDay(params.startTime, locale.uses24HourClock())}
-          onPress={() => pickTime("startTime")}
+          time={params.startTime}
+          onChange={(startTime) => updateParams({ startTime })}
         />
-        <ListRow
-          chevron
+        <TimeRow
           title="Until"
           subtitle={params.endTime <= params.startTime ? "The next day" : undefined}
-          value={formatTimeOfDay(params.endTime, locale.uses24HourClock())}
-          onPress={() => pickTime("endTime")}
+          time={params.endTime}
+          onChange={(endTime) => updateParams({ endTime })}
         />
       </GroupedCard>
       <SectionLabel>Starting on</SectionLabel>

@@ -1,18 +1,16 @@
 import { useState } from "react";
 
 import { Banner, GroupedCard, IconButton, SelectableRow, TextField } from "@/components/ui";
+import { useApplyRemedy } from "@/hooks/use-apply-remedy";
 import { useConnectedSsid } from "@/hooks/use-device-queries";
-import { useRequestPermission } from "@/hooks/use-request-permission";
 import { useRulesStore } from "@/hooks/use-stores";
-import { useServices } from "@/lib/services/context";
 import { getValueOrDefault, type UnavailableCause } from "@/lib/services/reading";
 
 import { toggleItem } from "./selection";
 import type { PickerProps } from "./types";
 
 function LocationBanner({ cause }: { cause: UnavailableCause }) {
-  const { links } = useServices();
-  const requestPermission = useRequestPermission();
+  const applyRemedy = useApplyRemedy();
 
   if (cause === "permissionDenied") {
     return (
@@ -21,7 +19,7 @@ function LocationBanner({ cause }: { cause: UnavailableCause }) {
         icon="location-off"
         message="Android shares the Wi-Fi name only with location access."
         actionLabel="Allow"
-        onAction={() => requestPermission("location")}
+        onAction={() => applyRemedy("location")}
       />
     );
   }
@@ -32,7 +30,7 @@ function LocationBanner({ cause }: { cause: UnavailableCause }) {
       icon="location-off"
       message="Android hides the Wi-Fi name while location is off."
       actionLabel="Turn on"
-      onAction={() => links.openLocationSettings()}
+      onAction={() => applyRemedy("locationSettings")}
     />
   );
 }
