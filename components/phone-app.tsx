@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 
+import { ignoreError } from "@/lib/ignore-error";
 import { enableForegroundNotifications } from "@/lib/platform/notification-setup";
 import { dismissStaleQuestions } from "@/lib/platform/question-prompt";
 import { services } from "@/lib/platform/services";
-import { ignoreError } from "@/lib/storage/errors";
 
 import { AppRoot } from "./app-root";
 

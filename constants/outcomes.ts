@@ -1,12 +1,8 @@
-import type MaterialIcons from "@expo/vector-icons/MaterialIcons";
-
-import type { Tone } from "@/constants/theme";
+import type { TileAppearance } from "@/constants/rule-appearance";
 import type { CallEvent, CallOutcome } from "@/lib/history/types";
 
-export interface OutcomeAppearance {
+interface OutcomeAppearance extends TileAppearance {
   label: string;
-  icon: keyof typeof MaterialIcons.glyphMap;
-  tone: Tone;
 }
 
 export const OUTCOMES: Record<CallOutcome, OutcomeAppearance> = {

@@ -1,17 +1,16 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { useHomeRegion } from "@/hooks/use-stores";
 import type { CallEvent } from "@/lib/history/types";
 import { createRuleDraftFromCall } from "@/lib/rules/draft-defaults";
 import type { RuleDefinition } from "@/lib/rules/types";
 import { useServices } from "@/lib/services/context";
 import { getValueOrDefault } from "@/lib/services/reading";
 
-import { useSettingsStore } from "./use-stores";
-
 /** The draft of a rule about the other party of `event`; undefined during the contact lookup. */
 export function useCallDraft(event: CallEvent): RuleDefinition | undefined {
   const { contacts } = useServices();
-  const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
+  const homeRegion = useHomeRegion();
   const { number } = event;
 
   const { data, isPending } = useQuery({

@@ -1,19 +1,19 @@
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
+import { useHomeRegion } from "@/hooks/use-stores";
 import { useServices } from "@/lib/services/context";
 import { getValueOrDefault } from "@/lib/services/reading";
 import { listCoveredContactNames, normalizeContacts } from "@/lib/spam/covered-contacts";
 
 import { DEVICE_QUERY_KEY } from "./use-device-queries";
-import { useSettingsStore } from "./use-stores";
 
-/** The saved contacts that the normalized `patterns` match. Keep `patterns` stable across renders. */
-export function useCoveredContacts(patterns: readonly string[]) {
+/** The address book with normalized numbers, which takes seconds to build when it is large. */
+export function useNormalizedContacts() {
   const { contacts } = useServices();
-  const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
+  const homeRegion = useHomeRegion();
 
-  const { data, isPending } = useQuery({
+  return useQuery({
     queryKey: [DEVICE_QUERY_KEY, "normalizedContacts", homeRegion],
     queryFn: async () =>
       normalizeContacts(getValueOrDefault(await contacts.listContacts(), []), homeRegion),
@@ -21,6 +21,11 @@ export function useCoveredContacts(patterns: readonly string[]) {
     staleTime: Infinity,
     structuralSharing: false,
   });
+}
+
+/** The saved contacts that the normalized `patterns` match. Keep `patterns` stable across renders. */
+export function useCoveredContacts(patterns: readonly string[]) {
+  const { data, isPending } = useNormalizedContacts();
 
   const names = useMemo(() => listCoveredContactNames(data ?? [], patterns), [data, patterns]);
   return { names, isChecking: isPending };

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from "react";
 
+import { ignoreError } from "@/lib/ignore-error";
 import { useServices } from "@/lib/services/context";
 import { PERMISSION_NAMES } from "@/lib/services/permissions";
-import { ignoreError } from "@/lib/storage/errors";
 
 import { useAppStores } from "./use-stores";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useImportFlow } from "@/hooks/use-import-flow";
-import { useSettingsStore } from "@/hooks/use-stores";
+import { useHomeRegion } from "@/hooks/use-stores";
 import type { ImportPlan } from "@/lib/imports/types";
 import { loadResource } from "@/lib/packs/client";
 import { parsePackItems } from "@/lib/packs/pack-items";
@@ -17,7 +17,7 @@ const addsNumbers = (plan: ImportPlan) => plan.additions.spamEntries.length > 0;
 
 export function usePackImport() {
   const services = useServices();
-  const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
+  const homeRegion = useHomeRegion();
   const flow = useImportFlow();
   const [lastPack, setLastPack] = useState<Pack | PackSummary | null>(null);
 

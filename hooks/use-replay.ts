@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { useHomeRegion } from "@/hooks/use-stores";
 import { replayDraft, type ReplayResult } from "@/lib/preview/replay-draft";
 import { createRuleSchema } from "@/lib/rules/schema";
 import type { RuleDefinition } from "@/lib/rules/types";
@@ -8,7 +9,7 @@ import { useServices } from "@/lib/services/context";
 import { useCallHistory } from "./use-call-history";
 import { useDebouncedValue } from "./use-debounced-value";
 import { DEVICE_QUERY_KEY } from "./use-device-queries";
-import { useRulesStore, useSettingsStore } from "./use-stores";
+import { useRulesStore } from "./use-stores";
 
 const REPLAY_DELAY_MS = 300;
 
@@ -19,7 +20,7 @@ export type ReplayState =
 export function useReplay(draft: RuleDefinition, ruleId: string | null): ReplayState {
   const services = useServices();
   const rules = useRulesStore((state) => state.rules);
-  const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
+  const homeRegion = useHomeRegion();
   const { events, status: historyStatus, isComplete } = useCallHistory();
 
   // The name decides no call, so editing it starts no new replay.

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
-import { useSettingsStore } from "@/hooks/use-stores";
+import { useHomeRegion } from "@/hooks/use-stores";
 import { createRuleResolver } from "@/lib/rules/form-resolver";
 import { suggestRuleName } from "@/lib/rules/name-suggestion";
 import type { RuleDefinition } from "@/lib/rules/types";
@@ -15,7 +15,7 @@ function formatFieldNames(names: string[]): string {
 }
 
 export function useRuleForm(initialValues: RuleDefinition) {
-  const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
+  const homeRegion = useHomeRegion();
   const { control, formState, handleSubmit, setValue, trigger } = useForm<RuleDefinition>({
     defaultValues: initialValues,
     resolver: createRuleResolver(homeRegion),

@@ -2,9 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 
 import { useRequestOutgoingAccess } from "@/hooks/use-request-outgoing-access";
 import { useAppStores } from "@/hooks/use-stores";
+import { ignoreError } from "@/lib/ignore-error";
 import type { RuleDefinition } from "@/lib/rules/types";
 import { useServices } from "@/lib/services/context";
-import { ignoreError } from "@/lib/storage/errors";
 
 /** `ruleId` is null for a new rule. The result says whether to suggest a test call. */
 export function useSaveRule(ruleId: string | null, shouldEnable: boolean) {

@@ -1,8 +1,7 @@
 import { useMemo } from "react";
 
+import { useHomeRegion } from "@/hooks/use-stores";
 import { buildSearchIndex, type SearchFields, searchItems } from "@/lib/search";
-
-import { useSettingsStore } from "./use-stores";
 
 /**
  * The first `maxCount` items that match `searchText`. A null `searchText` means that the search is
@@ -14,7 +13,7 @@ export function useSearch<Item>(
   getFields: (item: Item) => SearchFields,
   maxCount = Infinity,
 ): { matches: Item[]; query: string } {
-  const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
+  const homeRegion = useHomeRegion();
   const query = searchText?.trim() ?? "";
   const isOpen = searchText !== null;
 

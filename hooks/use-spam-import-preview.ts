@@ -1,13 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { useHomeRegion } from "@/hooks/use-stores";
 import { yieldToEventLoop } from "@/lib/event-loop";
 import { useServices } from "@/lib/services/context";
 import { createImportPreview, readListText } from "@/lib/spam/import-preview";
 import { parseSpamListFileInChunks } from "@/lib/spam/list-file";
 import { getTimestamp } from "@/lib/storage/store-services";
 
-import { useImportCommands, useSettingsStore } from "./use-stores";
+import { useImportCommands } from "./use-stores";
 
 export type ListSource = { type: "file" } | { type: "text"; text: string };
 
@@ -15,7 +16,7 @@ export type ListSource = { type: "file" } | { type: "text"; text: string };
 export function useSpamImportPreview() {
   const { documents, clock } = useServices();
   const imports = useImportCommands();
-  const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
+  const homeRegion = useHomeRegion();
   /** From 0 to 1 while a list is being read, otherwise null. */
   const [progress, setProgress] = useState<number | null>(null);
 

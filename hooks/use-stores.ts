@@ -2,6 +2,7 @@ import { createContext, useContext } from "react";
 import { type StoreApi, useStore } from "zustand";
 
 import type { ImportCommands } from "@/lib/imports/types";
+import type { RegionCode } from "@/lib/phone/region";
 import type { AppStores } from "@/lib/storage/app-stores";
 
 export const StoresContext = createContext<AppStores | null>(null);
@@ -30,4 +31,8 @@ export const useStorageNoticesStore = createStoreHook((stores) => stores.storage
 
 export function useImportCommands(): ImportCommands {
   return useAppStores().imports;
+}
+
+export function useHomeRegion(): RegionCode {
+  return useSettingsStore((state) => state.settings.homeRegion);
 }

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 
+import { ignoreError } from "@/lib/ignore-error";
 import { syncTrialReminders } from "@/lib/license/reminders";
 import { useServices } from "@/lib/services/context";
-import { ignoreError } from "@/lib/storage/errors";
 
 import { useLicenseStore, useSettingsStore } from "./use-stores";
 

@@ -1,7 +1,7 @@
+import { ignoreError } from "@/lib/ignore-error";
 import { formatCopiedNumber } from "@/lib/phone/auto-format";
 import { foldToAscii } from "@/lib/phone/characters";
 import type { Services } from "@/lib/services/types";
-import { ignoreError } from "@/lib/storage/errors";
 
 const LAST_OFFER_CACHE_NAME = "last-clipboard-offer";
 const INTERNATIONAL_NUMBER = /^\(?(\+|00)[\d ()./-]{6,}$/;

@@ -3,7 +3,7 @@ import { normalizePhoneNumber } from "@/lib/phone/normalize";
 import { coversPattern } from "@/lib/phone/pattern";
 import { normalizeRangePrefix } from "@/lib/phone/range-prefix";
 import type { RegionCode } from "@/lib/phone/region";
-import { foldText } from "@/lib/text";
+import { foldText, listSearchWords } from "@/lib/text";
 
 export interface SearchFields {
   text: string;
@@ -44,7 +44,7 @@ export function searchItems<Item>(
   homeRegion: RegionCode,
   maxCount = Infinity,
 ): Item[] {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = listSearchWords(query);
   const matchesNumber = createNumberMatcher(query, homeRegion);
   const matches: Item[] = [];
   for (const { item, text, number } of index) {

@@ -1,6 +1,21 @@
+/** "5,000". */
+export function formatInteger(value: number): string {
+  return value.toLocaleString("en-US");
+}
+
 /** "1 rule", "5,000 entries". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatMegabytes(byteCount: number): string {
+  return `${byteCount / 1024 / 1024} MB`;
+}
+
+/** The first `maxCount` of `texts` in quotes, and an ellipsis if there are more. */
+export function formatQuotedList(texts: readonly string[], maxCount: number): string {
+  const quotedTexts = texts.slice(0, maxCount).map((text) => `“${text}”`);
+  return quotedTexts.join(", ") + (texts.length > maxCount ? "…" : "");
 }
 
 export function capitalizeText(text: string): string {
@@ -19,4 +34,8 @@ export function foldText(text: string): string {
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase();
+}
+
+export function listSearchWords(query: string): string[] {
+  return foldText(query).split(/\s+/).filter(Boolean);
 }

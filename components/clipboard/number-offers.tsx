@@ -4,9 +4,9 @@ import { ConfirmDialog } from "@/components/ui";
 import { useCopyText } from "@/hooks/use-copy-text";
 import { useSnackbar } from "@/hooks/use-snackbar";
 import { findNumberOffer, type NumberOffer } from "@/lib/clipboard-offer";
+import { ignoreError } from "@/lib/ignore-error";
 import { formatPhoneNumber } from "@/lib/phone/format";
 import { useServices } from "@/lib/services/context";
-import { ignoreError } from "@/lib/storage/errors";
 
 const formatQuestion = (number: string) => `Copy ${formatPhoneNumber(number)}?`;
 

@@ -3,9 +3,10 @@ import { getOutcomeAppearance } from "@/constants/outcomes";
 import { describeEffect } from "@/lib/history/effect-labels";
 import type { CallEvent } from "@/lib/history/types";
 import { formatDialString } from "@/lib/phone/format";
+import { formatInteger } from "@/lib/text";
 
 function formatDuration(durationMs: number): string {
-  return durationMs < 1 ? "under 1 ms" : `${Math.round(durationMs).toLocaleString("en-US")} ms`;
+  return durationMs < 1 ? "under 1 ms" : `${formatInteger(Math.round(durationMs))} ms`;
 }
 
 export function ActionsTaken({ event }: { event: CallEvent }) {

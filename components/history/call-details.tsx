@@ -6,7 +6,7 @@ import { SpamRuleNotice } from "@/components/spam/spam-rule-notice";
 import { Banner, Button, Screen, SectionLabel, StackHeader } from "@/components/ui";
 import { useSpamList } from "@/hooks/use-spam-list";
 import { useStackedLayout } from "@/hooks/use-stacked-layout";
-import { useSettingsStore } from "@/hooks/use-stores";
+import { useHomeRegion } from "@/hooks/use-stores";
 import { canCreateRuleFrom, findEventPattern } from "@/lib/history/caller";
 import type { CallEvent } from "@/lib/history/types";
 import { formatPattern } from "@/lib/phone/format";
@@ -20,7 +20,7 @@ import { NextTimeSection } from "./next-time-section";
 
 export function CallDetails({ event }: { event: CallEvent }) {
   const router = useRouter();
-  const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
+  const homeRegion = useHomeRegion();
   const isStacked = useStackedLayout();
   const { entries, status } = useSpamList();
   const [editedEntry, setEditedEntry] = useState<SpamEntry | "new" | null>(null);

@@ -1,9 +1,10 @@
 import { View } from "react-native";
 
 import { Chip, Text } from "@/components/ui";
+import { DIRECTION_LABELS } from "@/constants/directions";
 import { getOutcomeAppearance } from "@/constants/outcomes";
 import { useCurrentTime } from "@/hooks/use-current-time";
-import { DIRECTION_LABELS, formatEventNumber } from "@/lib/history/event-labels";
+import { formatEventNumber } from "@/lib/history/event-labels";
 import type { CallEvent } from "@/lib/history/types";
 import { useServices } from "@/lib/services/context";
 import { formatClockTime, formatDay } from "@/lib/time-text";

@@ -1,9 +1,11 @@
 import { memo } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
-import { FilterPill } from "@/components/ui";
+import { RadioPills } from "@/components/ui";
 import { HISTORY_FILTERS, type HistoryFilter } from "@/lib/history/filters";
 import { capitalizeText } from "@/lib/text";
+
+const FILTER_OPTIONS = HISTORY_FILTERS.map((value) => ({ value, label: capitalizeText(value) }));
 
 interface HistoryFiltersProps {
   value: HistoryFilter;
@@ -20,17 +22,13 @@ export const HistoryFilters = memo(function HistoryFilters({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
     >
-      <View role="radiogroup" aria-label="Show" className="flex-row gap-1.5 px-4">
-        {HISTORY_FILTERS.map((filter) => (
-          <FilterPill
-            key={filter}
-            role="radio"
-            label={capitalizeText(filter)}
-            selected={filter === value}
-            onPress={() => onChange(filter)}
-          />
-        ))}
-      </View>
+      <RadioPills
+        label="Show"
+        className="flex-nowrap px-4"
+        options={FILTER_OPTIONS}
+        value={value}
+        onChange={onChange}
+      />
     </ScrollView>
   );
 });

@@ -2,10 +2,11 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { Chip, Icon, Text, Touchable } from "@/components/ui";
+import { DIRECTION_LABELS } from "@/constants/directions";
 import { getOutcomeAppearance } from "@/constants/outcomes";
 import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { mergeClassNames } from "@/lib/class-names";
-import { DIRECTION_LABELS, formatEventNumber } from "@/lib/history/event-labels";
+import { formatEventNumber } from "@/lib/history/event-labels";
 import { describeNotes } from "@/lib/history/note-labels";
 import type { CallEvent } from "@/lib/history/types";
 import { useServices } from "@/lib/services/context";

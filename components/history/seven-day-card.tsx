@@ -6,6 +6,7 @@ import { Text } from "@/components/ui";
 import { mergeClassNames } from "@/lib/class-names";
 import { countStoppedCallsByDay, STATISTICS_DAY_COUNT } from "@/lib/history/days";
 import type { CallEvent } from "@/lib/history/types";
+import { formatInteger } from "@/lib/text";
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 42;
@@ -28,7 +29,7 @@ export const SevenDayCard = memo(function SevenDayCard({
     <View className="flex-row items-end justify-between gap-3 rounded-card bg-primary p-4">
       <View accessible className="flex-1">
         <Text variant="stat" color="on-primary">
-          {totalCount.toLocaleString("en-US")}
+          {formatInteger(totalCount)}
         </Text>
         <Text variant="secondary" color="on-primary">
           {totalCount === 1 ? "call" : "calls"} stopped in {STATISTICS_DAY_COUNT} days

@@ -1,9 +1,7 @@
 import { Button } from "@/components/ui";
-import { useCoveredContacts } from "@/hooks/use-covered-contacts";
+import { useNormalizedContacts } from "@/hooks/use-covered-contacts";
 import { describeItems } from "@/lib/imports/describe-import";
 import type { ImportPlan } from "@/lib/imports/types";
-
-const NO_PATTERNS: string[] = [];
 
 interface ImportButtonProps {
   plan: ImportPlan;
@@ -13,7 +11,7 @@ interface ImportButtonProps {
 
 /** Waits until the contacts that the numbers cover have been named. */
 export function ImportButton({ plan, isImporting = false, onPress }: ImportButtonProps) {
-  const { isChecking } = useCoveredContacts(NO_PATTERNS);
+  const isChecking = useNormalizedContacts().isPending;
   return (
     <Button
       haptic

@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { CoveredContactsWarning } from "@/components/spam/covered-contacts-warning";
 import { Banner } from "@/components/ui";
 import type { ImportPlan, ParsedImport } from "@/lib/imports/types";
-import { formatCount } from "@/lib/text";
+import { formatCount, formatQuotedList } from "@/lib/text";
 
 const MAX_NAMED_ITEM_COUNT = 3;
 
@@ -15,9 +15,7 @@ export interface ImportNoticesProps {
 }
 
 function describeInvalidItems(labels: string[]): string {
-  const names = labels.slice(0, MAX_NAMED_ITEM_COUNT).map((label) => `“${label}”`);
-  const ellipsis = labels.length > names.length ? "…" : "";
-  return `${formatCount(labels.length, "invalid item")} skipped: ${names.join(", ")}${ellipsis}`;
+  return `${formatCount(labels.length, "invalid item")} skipped: ${formatQuotedList(labels, MAX_NAMED_ITEM_COUNT)}`;
 }
 
 /** What the user should know about an import, the most serious first. */

@@ -15,6 +15,7 @@ import type {
 import type { Pack } from "@/lib/packs/schema";
 import { formatPattern } from "@/lib/phone/format";
 import { findPatternRegionName } from "@/lib/phone/region-names";
+import { formatInteger } from "@/lib/text";
 
 import { PackRuleRow } from "./pack-rule-row";
 
@@ -91,7 +92,7 @@ export function PackContents(props: PackContentsProps) {
       ListHeaderComponent={<PackHeader {...props} />}
       renderSectionHeader={({ section }) => (
         <SectionLabel className="pb-2 pt-4">
-          {section.key} · {section.data.length.toLocaleString("en-US")}
+          {section.key} · {formatInteger(section.data.length)}
         </SectionLabel>
       )}
       renderItem={({ item, index, section }) => (

@@ -7,9 +7,9 @@ import type { PackImport } from "@/hooks/use-pack-import";
 import { useRequestOutgoingAccess } from "@/hooks/use-request-outgoing-access";
 import { useSnackbar } from "@/hooks/use-snackbar";
 import { useRulesStore } from "@/hooks/use-stores";
+import { ignoreError } from "@/lib/ignore-error";
 import { listPackRules } from "@/lib/packs/imported-packs";
 import type { Rule } from "@/lib/rules/types";
-import { ignoreError } from "@/lib/storage/errors";
 import { formatCount } from "@/lib/text";
 import { getUserMessage } from "@/lib/user-error";
 

@@ -5,7 +5,7 @@ import { Screen, StackHeader } from "@/components/ui";
 import { useImportedPacks } from "@/hooks/use-imported-packs";
 import { usePackImport } from "@/hooks/use-pack-import";
 import { usePackResource } from "@/hooks/use-pack-resource";
-import { useSettingsStore } from "@/hooks/use-stores";
+import { useHomeRegion } from "@/hooks/use-stores";
 import { countItems } from "@/lib/imports/describe-import";
 import { planImport } from "@/lib/imports/plan";
 import { parsePackItems } from "@/lib/packs/pack-items";
@@ -21,7 +21,7 @@ export function PackScreen({ packId }: { packId: string }) {
     definePackResource(packId),
   );
   const { lists, importedPackIds, isLoading } = useImportedPacks();
-  const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
+  const homeRegion = useHomeRegion();
   const packImport = usePackImport();
   const isImported = importedPackIds.has(packId);
 

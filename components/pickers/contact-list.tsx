@@ -4,7 +4,7 @@ import { ScrollView } from "react-native";
 import { Avatar, EmptyState, SelectableRow } from "@/components/ui";
 import { useContacts } from "@/hooks/use-device-queries";
 import { useStackedLayout } from "@/hooks/use-stacked-layout";
-import { useSettingsStore } from "@/hooks/use-stores";
+import { useHomeRegion } from "@/hooks/use-stores";
 import { removeSeparators } from "@/lib/phone/characters";
 import { listPrefixSpellings } from "@/lib/phone/number-search";
 import type { Contact } from "@/lib/services/device";
@@ -30,7 +30,7 @@ function getContactSearchText({ name, numbers }: Contact): string {
 
 /** The phone's contacts, searchable by name and number. Put it in a `fullHeight` sheet. */
 export function ContactList({ role, selectedIds, onSelect, header }: ContactListProps) {
-  const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
+  const homeRegion = useHomeRegion();
   const isStacked = useStackedLayout();
   const query = useContacts();
   const contacts = getValueOrDefault(query.data, []);

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { EmptyState, SearchField } from "@/components/ui";
 import { LONG_LIST_PROPS } from "@/constants/lists";
 import { useResultList } from "@/hooks/use-result-list";
-import { foldText } from "@/lib/text";
+import { foldText, listSearchWords } from "@/lib/text";
 
 interface SearchableListProps<Item> {
   items: readonly Item[];
@@ -39,7 +39,7 @@ export function SearchableList<Item>({
     () => items.map((item) => ({ item, text: foldText(getSearchText(item)) })),
     [items, getSearchText],
   );
-  const words = foldText(searchText).split(/\s+/).filter(Boolean);
+  const words = listSearchWords(searchText);
   const alternatives = listAlternatives?.(searchText) ?? [];
   const matches = searchIndex
     .filter(

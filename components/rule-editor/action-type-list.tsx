@@ -2,7 +2,11 @@ import { Banner, GroupedCard, ListRow } from "@/components/ui";
 import { ACTION_APPEARANCES } from "@/constants/rule-appearance";
 import { useApplyRemedy } from "@/hooks/use-apply-remedy";
 import { useSims } from "@/hooks/use-device-queries";
-import { ACTION_TYPES_BY_DIRECTION, areActionsConflicting } from "@/lib/rules/compatibility";
+import {
+  ACTION_TYPES_BY_DIRECTION,
+  areActionsConflicting,
+  isSimAction,
+} from "@/lib/rules/compatibility";
 import type { ActionDefinition, ActionType } from "@/lib/rules/types";
 import { SIM_CHOICE_UNSUPPORTED_MESSAGE } from "@/lib/rules/warnings";
 import type { CallDirection } from "@/lib/services/call-control";
@@ -54,8 +58,7 @@ export function ActionTypeList({ direction, actions, onSelect }: ActionTypeListP
   const { canChooseSim } = useServices().sims.getCapabilities();
   const simCount = getValueOrDefault(useSims().data, []).length;
   const types = ACTION_TYPES_BY_DIRECTION[direction].filter(
-    (type) =>
-      (canChooseSim && simCount > 1) || (type !== "chooseSim" && type !== "chooseLastUsedSim"),
+    (type) => (canChooseSim && simCount > 1) || !isSimAction(type),
   );
 
   return (

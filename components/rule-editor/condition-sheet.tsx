@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { BottomSheet, Button, ConfirmDialog, FieldError } from "@/components/ui";
 import { CONDITION_APPEARANCES } from "@/constants/rule-appearance";
-import { useSettingsStore } from "@/hooks/use-stores";
+import { useHomeRegion } from "@/hooks/use-stores";
 import { createConditionDraft } from "@/lib/rules/draft-defaults";
 import { validateCondition } from "@/lib/rules/draft-validation";
 import type { ConditionDefinition, ConditionType } from "@/lib/rules/types";
@@ -38,7 +38,7 @@ export function ConditionSheet({
   onRemove,
   onClose,
 }: ConditionSheetProps) {
-  const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
+  const homeRegion = useHomeRegion();
   const [draft, setDraft] = useState(initialCondition);
   const [isDirty, setIsDirty] = useState(false);
   const [showsError, setShowsError] = useState(false);

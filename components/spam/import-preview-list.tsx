@@ -1,9 +1,10 @@
 import { useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
 
-import { Banner, FilterPill, ListRow, Text } from "@/components/ui";
+import { Banner, ListRow, RadioPills, Text } from "@/components/ui";
 import { LONG_LIST_PROPS } from "@/constants/lists";
 import type { ImportPreviewItem, SpamImportPreview } from "@/lib/spam/import-preview";
+import { formatInteger } from "@/lib/text";
 
 import { CoveredContactsWarning } from "./covered-contacts-warning";
 import { PatternRow, SPAM_ROW_CLASS_NAME } from "./spam-entry-row";
@@ -61,17 +62,15 @@ export function ImportPreviewList(props: { sourceName: string; preview: SpamImpo
           message={`${limitMessage} Shorten this list or delete some entries first.`}
         />
       )}
-      <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-x-1.5">
-        {groups.map(({ name, label }) => (
-          <FilterPill
-            key={name}
-            role="radio"
-            label={`${label} · ${preview[name].length.toLocaleString("en-US")}`}
-            selected={name === groupName}
-            onPress={() => setGroupName(name)}
-          />
-        ))}
-      </View>
+      <RadioPills
+        label="Show"
+        options={groups.map(({ name, label }) => ({
+          value: name,
+          label: `${label} · ${formatInteger(preview[name].length)}`,
+        }))}
+        value={groupName}
+        onChange={setGroupName}
+      />
     </View>
   );
 

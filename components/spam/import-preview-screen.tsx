@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { Button, FieldError, Screen, StackHeader } from "@/components/ui";
-import { useCoveredContacts } from "@/hooks/use-covered-contacts";
+import { useNormalizedContacts } from "@/hooks/use-covered-contacts";
 import { useSnackbar } from "@/hooks/use-snackbar";
 import { useImportCommands } from "@/hooks/use-stores";
 import type { SpamImportPreview } from "@/lib/spam/import-preview";
@@ -22,7 +22,7 @@ export function ImportPreviewScreen({ onBack, onImported, ...props }: ImportPrev
   const { importBatch } = useImportCommands();
   const { showSnackbar } = useSnackbar();
   // The import waits until the contacts that it covers have been named.
-  const { isChecking } = useCoveredContacts([]);
+  const isChecking = useNormalizedContacts().isPending;
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => importBatch({ rules: [], spamEntries: additions }),

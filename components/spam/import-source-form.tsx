@@ -1,5 +1,6 @@
 import { Banner, Card, ListRow, SectionLabel, Text, TextField } from "@/components/ui";
 import { MAX_LIST_FILE_BYTES } from "@/constants/limits";
+import { formatMegabytes } from "@/lib/text";
 
 interface ImportSourceFormProps {
   text: string;
@@ -23,7 +24,7 @@ export function ImportSourceForm(props: ImportSourceFormProps) {
           chevron
           icon="file-open"
           title="Choose a file"
-          subtitle={`CSV or text, up to ${MAX_LIST_FILE_BYTES / 1024 / 1024} MB`}
+          subtitle={`CSV or text, up to ${formatMegabytes(MAX_LIST_FILE_BYTES)}`}
           onPress={onChooseFile}
         />
       </Card>

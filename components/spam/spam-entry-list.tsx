@@ -8,7 +8,7 @@ import { useResultList } from "@/hooks/use-result-list";
 import { useSearch } from "@/hooks/use-search";
 import type { SearchFields } from "@/lib/search";
 import type { SpamEntry } from "@/lib/spam/types";
-import { formatCount } from "@/lib/text";
+import { formatCount, formatInteger } from "@/lib/text";
 
 import { SpamEntryRow } from "./spam-entry-row";
 import { SpamRuleNotice } from "./spam-rule-notice";
@@ -44,7 +44,7 @@ const EntryRows = memo(function EntryRows({ entries, totalCount, query, onEdit }
         <View className="px-4 pb-1">
           <SpamRuleNotice className="mb-1 mt-1" />
           <SectionLabel aria-live="polite">
-            {isFiltered ? `${entries.length.toLocaleString("en-US")} of ${total}` : total}
+            {isFiltered ? `${formatInteger(entries.length)} of ${total}` : total}
           </SectionLabel>
         </View>
       }

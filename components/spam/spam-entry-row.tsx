@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { ListRow, type ListRowProps, Text } from "@/components/ui";
 import { formatPattern } from "@/lib/phone/format";
 import type { SpamEntry } from "@/lib/spam/types";
-import { formatCount } from "@/lib/text";
+import { formatCount, formatInteger } from "@/lib/text";
 
 export const SPAM_ROW_CLASS_NAME = "min-h-[68px] border-b border-border px-5";
 
@@ -53,7 +53,7 @@ export const SpamEntryRow = memo(function SpamEntryRow({ entry, onPress }: SpamE
       trailing={
         <View className="items-end">
           <Text variant="lead" className="font-bold">
-            {entry.hits.toLocaleString("en-US")}
+            {formatInteger(entry.hits)}
           </Text>
           <Text variant="secondary">{entry.hits === 1 ? "hit" : "hits"}</Text>
         </View>

@@ -6,7 +6,7 @@ import { BottomSheet, Button, ConfirmDialog, FieldError } from "@/components/ui"
 import { useCoveredContacts } from "@/hooks/use-covered-contacts";
 import { useErrorSnackbar } from "@/hooks/use-error-snackbar";
 import { useSnackbar } from "@/hooks/use-snackbar";
-import { useSettingsStore, useSpamStore } from "@/hooks/use-stores";
+import { useHomeRegion, useSpamStore } from "@/hooks/use-stores";
 import { formatPattern } from "@/lib/phone/format";
 import { parsePattern } from "@/lib/phone/pattern";
 import { useServices } from "@/lib/services/context";
@@ -29,7 +29,7 @@ export function SpamEntrySheet({ entry, initialPattern = "", onHidden }: SpamEnt
   const { showSnackbar } = useSnackbar();
   const showError = useErrorSnackbar();
   const { addEntry, updateEntry, deleteEntry, restoreEntry } = useSpamStore();
-  const homeRegion = useSettingsStore((state) => state.settings.homeRegion);
+  const homeRegion = useHomeRegion();
   const [stage, setStage] = useState<"editing" | "confirmingDiscard" | "closing">("editing");
 
   const { control, formState, handleSubmit, setError } = useForm<SpamEntryValues>({

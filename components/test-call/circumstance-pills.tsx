@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { toggleItem } from "@/components/rule-editor/pickers/selection";
 import { FilterPill } from "@/components/ui";
 import type { TestOptions } from "@/lib/preview/test-options";
+import { toggleItem } from "@/lib/toggle-item";
 
 import { TimePill } from "./time-pill";
 import type { TestFieldProps } from "./types";

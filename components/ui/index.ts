@@ -19,6 +19,7 @@ export * from "./icon";
 export * from "./list-row";
 export * from "./loading-state";
 export * from "./progress-bar";
+export * from "./radio-pills";
 export * from "./screen";
 export * from "./search-field";
 export * from "./section-label";

@@ -2,11 +2,12 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { Button, FilterPill, ListRow, Text, TextField } from "@/components/ui";
+import { toggleItem } from "@/lib/toggle-item";
 
 import { DEV_UNLOCK_CODE } from "../fakes/billing";
 import type { DeviceReader } from "../fakes/device-state";
 import { DeviceChoice, DeviceSwitch, LabeledRow, Section } from "./device-controls";
-import { toggleItem, useDeviceState, useUpdateDevice } from "./simulator-context";
+import { useDeviceState, useUpdateDevice } from "./simulator-context";
 
 const PACK_SERVER_OPTIONS = [
   { value: "ok", label: "Working" },

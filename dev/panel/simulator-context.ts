@@ -24,7 +24,3 @@ export function useUpdateDevice(): (update: Partial<DeviceState>) => void {
     phone.focusApp();
   };
 }
-
-export function toggleItem<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}

@@ -1,10 +1,11 @@
 import { View } from "react-native";
 
 import { FilterPill, TextField } from "@/components/ui";
+import { toggleItem } from "@/lib/toggle-item";
 
 import { SAMPLE_MEETING, SAMPLE_WIFI_SSIDS } from "../sample-device";
 import { DeviceChoice, DeviceSwitch, LabeledRow, Section } from "./device-controls";
-import { toggleItem, useDeviceState, useUpdateDevice } from "./simulator-context";
+import { useDeviceState, useUpdateDevice } from "./simulator-context";
 
 const WIFI_OPTIONS = [
   { value: null, label: "Off" },

@@ -1,9 +1,9 @@
 import * as z from "zod";
 
+import { ignoreError } from "@/lib/ignore-error";
 import { parseOrNull } from "@/lib/imports/parse-items";
 import type { PackServer } from "@/lib/services/system";
 import type { Services } from "@/lib/services/types";
-import { ignoreError } from "@/lib/storage/errors";
 import { UserError } from "@/lib/user-error";
 
 import type { PackResource } from "./resources";

@@ -7,7 +7,7 @@ import { extractDigits, foldToAscii, isNumeric, removeSeparators } from "@/lib/p
 import { normalizePhoneNumber } from "@/lib/phone/normalize";
 import { normalizeRangePrefix } from "@/lib/phone/range-prefix";
 import type { RegionCode } from "@/lib/phone/region";
-import { formatCount } from "@/lib/text";
+import { formatCount, formatQuotedList } from "@/lib/text";
 
 export type PatternResult =
   { isValid: true; normalized: string; isRange: boolean } | { isValid: false; message: string };
@@ -17,9 +17,7 @@ const MAX_NAMED_CHARACTER_COUNT = 5;
 function findCharacterError(pattern: string): string | null {
   const unsupported = [...new Set(pattern.replace(/[\d+*]/g, ""))];
   if (unsupported.length > 0) {
-    const names = unsupported.slice(0, MAX_NAMED_CHARACTER_COUNT).map((name) => `“${name}”`);
-    const ellipsis = unsupported.length > names.length ? "…" : "";
-    return `Use only digits, + and *. Remove ${names.join(", ")}${ellipsis}`;
+    return `Use only digits, + and *. Remove ${formatQuotedList(unsupported, MAX_NAMED_CHARACTER_COUNT)}`;
   }
   if (pattern.includes("+", 1)) return "+ can only be at the start";
   if (pattern.slice(0, -1).includes("*")) return "Use one *, at the end";

@@ -3,6 +3,7 @@ import { createFactReaders } from "@/lib/calls/fact-readers";
 import { addCallToActivity, EMPTY_NUMBER_ACTIVITY } from "@/lib/history/number-activity";
 import type { CallEvent, NumberActivity } from "@/lib/history/types";
 import type { RegionCode } from "@/lib/phone/region";
+import { isSimAction } from "@/lib/rules/compatibility";
 import type { Call, CallContext } from "@/lib/rules/engine/call-context";
 import { FactCache, type FactName, type FactReaders } from "@/lib/rules/engine/facts";
 import type { Rule } from "@/lib/rules/types";
@@ -45,9 +46,7 @@ function computeActivities(events: readonly CallEvent[], history: readonly CallE
 function toCall(event: CallEvent, homeRegion: RegionCode): Call {
   // The event holds the SIM that a redirected call left on, not the one that it started on.
   const wasSimChosen = event.trace.rules.some(({ actions }) =>
-    actions.some(
-      ({ type, isApplied }) => isApplied && (type === "chooseSim" || type === "chooseLastUsedSim"),
-    ),
+    actions.some(({ type, isApplied }) => isApplied && isSimAction(type)),
   );
   return {
     direction: event.direction,

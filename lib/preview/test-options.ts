@@ -1,3 +1,4 @@
+import { listActiveRules } from "@/lib/rules/rule-list";
 import type { ConditionType, Rule } from "@/lib/rules/types";
 import type { CallDirection } from "@/lib/services/call-control";
 
@@ -29,7 +30,7 @@ function listNamedOptions(names: Map<string, string>): NamedOption[] {
 
 /** Lists what can change the result, because an enabled rule reads it. */
 export function listTestOptions(rules: readonly Rule[], direction: CallDirection): TestOptions {
-  const activeRules = rules.filter((rule) => rule.enabled && rule.direction === direction);
+  const activeRules = listActiveRules(rules, direction);
   const conditions = activeRules.flatMap((rule) => rule.conditions);
   const usesCondition = (type: ConditionType) => conditions.some((item) => item.type === type);
 

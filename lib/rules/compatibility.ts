@@ -21,6 +21,10 @@ const EXCLUSIVE_ACTION_GROUPS: readonly (readonly ActionType[])[] = [
   ["block", "addHidePrefix"],
 ];
 
+export function isSimAction(type: ActionType): boolean {
+  return type === "chooseSim" || type === "chooseLastUsedSim";
+}
+
 export function isConditionAllowed(type: ConditionType, direction: CallDirection): boolean {
   return direction === "incoming" || !INCOMING_ONLY_CONDITION_TYPES.includes(type);
 }

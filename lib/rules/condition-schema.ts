@@ -12,7 +12,7 @@ export const subscriptionIdSchema = z.int("Choose a SIM").nonnegative("Choose a 
 export const emptyParamsSchema = z.object({}).default({});
 
 const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Use a time like 21:00");
-const regionCodeSchema = z.custom<RegionCode>(
+export const regionCodeSchema = z.custom<RegionCode>(
   (value) => typeof value === "string" && isRegionCode(value),
   "Unknown country",
 );

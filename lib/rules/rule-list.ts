@@ -52,3 +52,8 @@ export function applyRuleOrder(rules: Rule[], direction: CallDirection, orderedI
     rules.map((rule) => (movedRules.has(rule) && orderedRules.shift()) || rule),
   );
 }
+
+/** Keeps the order of `rules`, which is their priority. */
+export function listActiveRules(rules: readonly Rule[], direction: CallDirection): Rule[] {
+  return rules.filter((rule) => rule.enabled && rule.direction === direction);
+}

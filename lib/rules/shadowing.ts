@@ -1,4 +1,6 @@
 import { coversPattern } from "@/lib/phone/pattern";
+import { isSimAction } from "@/lib/rules/compatibility";
+import { listActiveRules } from "@/lib/rules/rule-list";
 
 import type { ActionType, ConditionDefinition, Rule } from "./types";
 
@@ -69,8 +71,7 @@ function doesOverrideActions(earlier: Rule, later: Rule): boolean {
   if (later.stopAfterMatch) return false;
 
   return later.actions.every(({ type }) => {
-    if (type === "chooseSim" || type === "chooseLastUsedSim")
-      return hasAction(earlier, "chooseSim");
+    if (isSimAction(type)) return hasAction(earlier, "chooseSim");
     if (type === "block") return hasAction(earlier, "allow", "block");
     return type !== "logOnly" && hasAction(earlier, type);
   });
@@ -85,9 +86,10 @@ function endsOutgoingCalls(earlier: Rule, rulesAbove: readonly Rule[]): boolean 
  * can never act. Returns null unless that is certain. `rules` is in priority order and holds `rule`.
  */
 export function findShadowingRule(rule: Rule, rules: readonly Rule[]): Rule | null {
-  const rulesAbove = rules
-    .slice(0, Math.max(rules.indexOf(rule), 0))
-    .filter(({ enabled, direction }) => enabled && direction === rule.direction);
+  const rulesAbove = listActiveRules(
+    rules.slice(0, Math.max(rules.indexOf(rule), 0)),
+    rule.direction,
+  );
 
   const shadowingRule = rulesAbove.find(
     (earlier, index) =>

@@ -1,4 +1,5 @@
 import { PERMISSION_LABELS } from "@/constants/permission-labels";
+import { isSimAction } from "@/lib/rules/compatibility";
 import type { PermissionName, PermissionStatuses } from "@/lib/services/permissions";
 
 import { listMissingPermissions, ROLE_BY_DIRECTION } from "./required-permissions";
@@ -46,9 +47,7 @@ function listAccessWarnings(rule: Rule, { permissions, isLocationOff }: DeviceSt
 }
 
 function listVersionWarnings(rule: Rule, device: DeviceStatus): RuleWarning[] {
-  const choosesSim = rule.actions.some(
-    ({ type }) => type === "chooseSim" || type === "chooseLastUsedSim",
-  );
+  const choosesSim = rule.actions.some(({ type }) => isSimAction(type));
   if (choosesSim && !device.canChooseSim) {
     return [{ message: SIM_CHOICE_UNSUPPORTED_MESSAGE, remedy: null }];
   }

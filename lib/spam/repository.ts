@@ -1,7 +1,7 @@
+import { ignoreError } from "@/lib/ignore-error";
 import { listCandidatePatterns } from "@/lib/phone/pattern";
 import type { Change, StorageContext } from "@/lib/storage/context";
 import { createDocument, type DocumentDefinition } from "@/lib/storage/document";
-import { ignoreError } from "@/lib/storage/errors";
 import { isRecord } from "@/lib/storage/format";
 import { createLazyValue } from "@/lib/storage/lazy-value";
 import { readValidValues } from "@/lib/storage/recovery";

@@ -1,3 +1,4 @@
+import { ignoreError } from "@/lib/ignore-error";
 import { LICENSE_DOCUMENT } from "@/lib/license/document";
 import { RULES_DOCUMENT } from "@/lib/rules/document";
 import type { CallControl } from "@/lib/services/call-control";
@@ -5,7 +6,6 @@ import type { Settings } from "@/lib/settings/types";
 
 import { type Change, commitChanges, type StorageContext } from "./context";
 import { createDocument, type DocumentDefinition } from "./document";
-import { ignoreError } from "./errors";
 import { buildRuleMirror, buildTransitionMirror } from "./rule-mirror";
 import type { Configuration, DocumentValidators } from "./types";
 

@@ -3,6 +3,7 @@ import { addCallToActivity } from "@/lib/history/number-activity";
 import { evictSegments, isPurgeDue, purgeHistory } from "@/lib/history/purge";
 import { clearHistory, readHistoryPage, stageEvents } from "@/lib/history/repository";
 import type { CallEvent } from "@/lib/history/types";
+import { ignoreError } from "@/lib/ignore-error";
 import type { CallControl } from "@/lib/services/call-control";
 import type { KeyValueStorage, PrivateFiles } from "@/lib/services/storage";
 import type { Clock } from "@/lib/services/system";
@@ -11,7 +12,7 @@ import { createSpamRepository } from "@/lib/spam/repository";
 
 import { createConfigurationRepository } from "./configuration-repository";
 import { commitChanges, type StorageContext } from "./context";
-import { ignoreError, isStorageFullError } from "./errors";
+import { isStorageFullError } from "./errors";
 import { createNotices } from "./notices";
 import type { Database, DatabaseEvent } from "./types";
 import { createValueStore } from "./value-store";

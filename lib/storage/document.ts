@@ -1,5 +1,7 @@
+import { ignoreError } from "@/lib/ignore-error";
+
 import type { Change, StorageContext } from "./context";
-import { CorruptDataError, ignoreError } from "./errors";
+import { CorruptDataError } from "./errors";
 import { decodeEnvelope, encodeRows, encodeValue, type Row } from "./format";
 import { createLazyValue } from "./lazy-value";
 import { createRecoveryRows } from "./recovery";

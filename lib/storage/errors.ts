@@ -21,9 +21,6 @@ export function isStorageFullError(error: unknown): boolean {
   return error instanceof Error && error.message.includes("database or disk is full");
 }
 
-/** For a step whose failure loses nothing, because a later run repeats it. */
-export function ignoreError(): void {}
-
 /** Rethrows the failure of a write as a `UserError`. */
 export function throwSaveError(cause: unknown): never {
   if (cause instanceof UserError) throw cause;

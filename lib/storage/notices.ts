@@ -1,4 +1,5 @@
-import { ignoreError } from "./errors";
+import { ignoreError } from "@/lib/ignore-error";
+
 import { type DatabaseEvent, NOTICE_IDS, type NoticeId } from "./types";
 import type { ValueStore, Write } from "./value-store";
 

@@ -1,5 +1,6 @@
+import { ignoreError } from "@/lib/ignore-error";
+
 import type { StorageContext } from "./context";
-import { ignoreError } from "./errors";
 import type { Row } from "./format";
 import type { Validator } from "./types";
 import type { ValueStore } from "./value-store";

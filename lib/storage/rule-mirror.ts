@@ -1,5 +1,6 @@
 import { getTrialEndMs } from "@/lib/license/status";
 import { getHiddenDialRewrites } from "@/lib/phone/hide-prefix";
+import { listActiveRules } from "@/lib/rules/rule-list";
 import type { ActivePeriod, CallDirection, RuleMirror } from "@/lib/services/call-control";
 import type { Settings } from "@/lib/settings/types";
 
@@ -18,7 +19,7 @@ function listUnpausedPeriods(until: number | null, pause: Settings["pause"]): Ac
 export function buildRuleMirror({ rules, settings, license }: Configuration): RuleMirror {
   const until = license.unlockToken === null ? getTrialEndMs(settings.firstRunAt) : null;
   const listRuleIds = (direction: CallDirection) =>
-    rules.filter((rule) => rule.enabled && rule.direction === direction).map(({ id }) => id);
+    listActiveRules(rules, direction).map(({ id }) => id);
 
   return {
     version: 1,

@@ -3,7 +3,7 @@ import * as z from "zod";
 import { CALL_NOTES, CALL_OUTCOMES, type CallEvent } from "@/lib/history/types";
 import type { License } from "@/lib/license/types";
 import { HIDE_PREFIXES } from "@/lib/phone/hide-prefix";
-import { isRegionCode, type RegionCode } from "@/lib/phone/region";
+import { regionCodeSchema } from "@/lib/rules/condition-schema";
 import { ruleFieldsSchema } from "@/lib/rules/schema";
 import { PERMISSION_NAMES } from "@/lib/services/permissions";
 import { RETENTION_DAY_OPTIONS, type Settings } from "@/lib/settings/types";
@@ -26,7 +26,7 @@ const ruleSchema = ruleFieldsSchema.extend({
 });
 
 const settingsSchema = z.object({
-  homeRegion: z.custom<RegionCode>((value) => typeof value === "string" && isRegionCode(value)),
+  homeRegion: regionCodeSchema,
   homeCountryCode: z.string(),
   autoFormat: z.boolean(),
   retentionDays: z.literal(RETENTION_DAY_OPTIONS),

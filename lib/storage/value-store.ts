@@ -1,6 +1,6 @@
+import { ignoreError } from "@/lib/ignore-error";
 import type { KeyValueStorage } from "@/lib/services/storage";
 
-import { ignoreError } from "./errors";
 import { decodeEnvelope, encodeRows, encodeValue, listChunkKeys, type Row } from "./format";
 
 /** `multiSet` cannot delete, so a transaction writes this text and the row is removed afterwards. */

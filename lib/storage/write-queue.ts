@@ -1,4 +1,4 @@
-import { ignoreError } from "./errors";
+import { ignoreError } from "@/lib/ignore-error";
 
 export type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 

@@ -5,15 +5,10 @@ import { CountryList } from "@/components/pickers/country-list";
 import { LoadingState } from "@/components/ui";
 import { useContacts, useResolvedContactIds } from "@/hooks/use-device-queries";
 import { getValueOrDefault } from "@/lib/services/reading";
+import { toggleItem } from "@/lib/toggle-item";
 
 import { UnlistedChoiceRow } from "./choice-list";
-import {
-  type Choice,
-  listUnlistedChoices,
-  type Selection,
-  toggleChoice,
-  toggleItem,
-} from "./selection";
+import { type Choice, listUnlistedChoices, type Selection, toggleChoice } from "./selection";
 import type { PickerProps } from "./types";
 
 /** Replaces the ids of merged contacts with their current ids, which the contact list uses. */

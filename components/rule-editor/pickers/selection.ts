@@ -1,3 +1,5 @@
+import { toggleItem } from "@/lib/toggle-item";
+
 export interface Choice {
   id: string;
   name: string;
@@ -7,10 +9,6 @@ export interface Choice {
 export interface Selection {
   ids: string[];
   displayNames: Record<string, string> | undefined;
-}
-
-export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
 
 /** Adds or removes `choice`, and keeps the names of the selected ids only. */

@@ -1,5 +1,5 @@
 import { SectionLabel, SegmentedControl, TextField } from "@/components/ui";
-import { useSettingsStore } from "@/hooks/use-stores";
+import { useHomeRegion } from "@/hooks/use-stores";
 import { formatPattern } from "@/lib/phone/format";
 import { parsePattern } from "@/lib/phone/pattern";
 
@@ -11,7 +11,7 @@ const ANSWER_OPTIONS = [
 ];
 
 export function PatternPicker({ condition, textError, onChange }: PickerProps<"numberMatches">) {
-  const homeRegion = useSettingsStore(({ settings }) => settings.homeRegion);
+  const homeRegion = useHomeRegion();
   const result = parsePattern(condition.params.pattern, homeRegion);
 
   return (

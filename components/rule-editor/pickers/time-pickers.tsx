@@ -1,12 +1,12 @@
 import { View } from "react-native";
 
 import { TimeRow } from "@/components/pickers/time-row";
-import { FilterPill, GroupedCard, SectionLabel, Text, Touchable } from "@/components/ui";
+import { GroupedCard, RadioPills, SectionLabel, Text, Touchable } from "@/components/ui";
 import { mergeClassNames } from "@/lib/class-names";
 import { WEEKDAY_NAMES } from "@/lib/rules/condition-labels";
 import { formatCount } from "@/lib/text";
+import { toggleItem } from "@/lib/toggle-item";
 
-import { toggleItem } from "./selection";
 import type { PickerProps } from "./types";
 
 const WINDOW_MINUTE_OPTIONS = [2, 5, 10, 15, 30, 60];
@@ -93,17 +93,15 @@ function DurationOptions({ label, options, unit, value, onChange }: DurationOpti
   return (
     <>
       <SectionLabel>{label}</SectionLabel>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-1.5">
-        {durations.map((duration) => (
-          <FilterPill
-            key={duration}
-            role="radio"
-            label={formatCount(duration, unit)}
-            selected={duration === value}
-            onPress={() => onChange(duration)}
-          />
-        ))}
-      </View>
+      <RadioPills
+        label={label}
+        options={durations.map((duration) => ({
+          value: duration,
+          label: formatCount(duration, unit),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }

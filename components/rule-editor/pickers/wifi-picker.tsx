@@ -5,8 +5,8 @@ import { useApplyRemedy } from "@/hooks/use-apply-remedy";
 import { useConnectedSsid } from "@/hooks/use-device-queries";
 import { useRulesStore } from "@/hooks/use-stores";
 import { getValueOrDefault, type UnavailableCause } from "@/lib/services/reading";
+import { toggleItem } from "@/lib/toggle-item";
 
-import { toggleItem } from "./selection";
 import type { PickerProps } from "./types";
 
 function LocationBanner({ cause }: { cause: UnavailableCause }) {

@@ -1,15 +1,10 @@
+import { listActiveRules } from "@/lib/rules/rule-list";
 import type { Rule } from "@/lib/rules/types";
-import type { CallDirection } from "@/lib/services/call-control";
 
 import type { CallContext } from "./call-context";
 import { createDecision, type Decision } from "./decision";
 import { evaluateRule, type RuleEvaluation } from "./evaluate-rule";
 import { addAction, canActionTakeEffect, type Resolution } from "./resolve-actions";
-
-/** Keeps the order of `rules`, which is their priority. */
-export function listActiveRules(rules: readonly Rule[], direction: CallDirection): Rule[] {
-  return rules.filter((rule) => rule.enabled && rule.direction === direction);
-}
 
 /** The user is not asked about a rule whose every action an earlier rule has overridden. */
 function canRuleTakeEffect(rule: Rule, resolution: Resolution): boolean {

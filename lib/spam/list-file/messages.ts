@@ -1,8 +1,8 @@
 import { MAX_LIST_FILE_BYTES, MAX_SPAM_ENTRY_COUNT } from "@/constants/limits";
-import { formatCount } from "@/lib/text";
+import { formatCount, formatMegabytes } from "@/lib/text";
 
 export const FILE_MESSAGES = {
-  tooLarge: `This file is larger than ${MAX_LIST_FILE_BYTES / 1024 / 1024} MB. Split it and import the parts you need.`,
+  tooLarge: `This file is larger than ${formatMegabytes(MAX_LIST_FILE_BYTES)}. Split it and import the parts you need.`,
   tooManyRows: `This list is too long: the spam list holds up to ${formatCount(MAX_SPAM_ENTRY_COUNT, "entry", "entries")}. Import a shorter list.`,
   nothingFound: "No phone numbers found. Use a CSV or text file with one number in each row.",
   nothingImportable: "None of these rows can be imported.",
