@@ -6,8 +6,8 @@ import { useServices } from "@/lib/services/context";
 export const DEVICE_QUERY_KEY = "device";
 
 /** `data` is undefined while loading. It is read again whenever the app regains focus. */
-function useDeviceQuery<Value>(name: string, readValue: () => Promise<Value>, enabled = true) {
-  return useQuery({ queryKey: [DEVICE_QUERY_KEY, name], queryFn: readValue, enabled });
+function useDeviceQuery<Value>(name: string, readValue: () => Promise<Value>) {
+  return useQuery({ queryKey: [DEVICE_QUERY_KEY, name], queryFn: readValue });
 }
 
 export function usePermissionStatuses() {
@@ -15,9 +15,9 @@ export function usePermissionStatuses() {
   return useDeviceQuery("permissions", () => permissions.getStatuses());
 }
 
-export function useContacts(enabled?: boolean) {
+export function useContacts() {
   const { contacts } = useServices();
-  return useDeviceQuery("contacts", () => contacts.listContacts(), enabled);
+  return useDeviceQuery("contacts", () => contacts.listContacts());
 }
 
 export function useResolvedContactIds(storedIds: string[]) {

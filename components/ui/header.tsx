@@ -1,8 +1,10 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+
 import { MAX_BAR_TEXT_SCALE } from "@/constants/theme";
 import { mergeClassNames } from "@/lib/class-names";
+
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -25,7 +27,7 @@ export function TabHeader({ title, actions }: { title: string; actions?: ReactNo
 
 interface StackHeaderProps {
   title?: string;
-  navigationIcon?: "back" | "close" | "none";
+  navigationIcon?: "back" | "close";
   /** Replaces the default, which goes back, or to Rules when there is no previous screen. */
   onBack?: () => void;
   actions?: ReactNode;
@@ -53,14 +55,12 @@ export function StackHeader({
         bordered && "border-b border-border",
       )}
     >
-      {navigationIcon !== "none" && (
-        <IconButton
-          icon={navigationIcon === "close" ? "close" : "arrow-back"}
-          label={navigationIcon === "close" ? "Close" : "Back"}
-          color="foreground"
-          onPress={onBack ?? goBack}
-        />
-      )}
+      <IconButton
+        icon={navigationIcon === "close" ? "close" : "arrow-back"}
+        label={navigationIcon === "close" ? "Close" : "Back"}
+        color="foreground"
+        onPress={onBack ?? goBack}
+      />
       <View className="flex-1 py-1">
         {title ? (
           <Text

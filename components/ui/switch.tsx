@@ -1,6 +1,8 @@
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+
 import { mergeClassNames } from "@/lib/class-names";
+
 import { Touchable } from "./touchable";
 
 const THUMB_TRAVEL = 18;
@@ -33,10 +35,9 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function Switch({ label, value, onValueChange, disabled }: SwitchProps) {
+export function Switch({ label, value, onValueChange }: SwitchProps) {
   return (
     <Touchable
       haptic
@@ -44,8 +45,8 @@ export function Switch({ label, value, onValueChange, disabled }: SwitchProps) {
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
-      className={mergeClassNames("h-12 w-12 items-center justify-center", disabled && "opacity-40")}
+
+      className="h-12 w-12 items-center justify-center"
       onPress={() => onValueChange(!value)}
     >
       <SwitchTrack value={value} />

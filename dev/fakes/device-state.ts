@@ -41,7 +41,6 @@ export interface DeviceState {
   defaultSubscriptionId: number | null;
   /** The country of the SIMs, which Android uses to convert numbers to E.164. */
   region: RegionCode;
-  localeRegion: string | null;
   uses24HourClock: boolean;
   canChooseSim: boolean;
   canDetectRingingSim: boolean;
@@ -109,7 +108,6 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   ],
   defaultSubscriptionId: 1,
   region: "NL",
-  localeRegion: "NL",
   uses24HourClock: true,
   canChooseSim: true,
   canDetectRingingSim: true,

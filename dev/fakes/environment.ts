@@ -46,10 +46,7 @@ export function createFakeSims(device: Device): SimService {
           name,
         })),
       ),
-    async getSimRegion() {
-      const state = device.getState();
-      return listEnabledSims(state).length > 0 ? state.region : null;
-    },
+
     getCapabilities() {
       const { canChooseSim, canDetectRingingSim } = device.getState();
       return { canChooseSim, canDetectRingingSim };

@@ -64,7 +64,6 @@ export function createFakeSystemServices(device: Device): SystemServices {
       openLocationSettings: () => openLink("settings:locationSwitch"),
     },
     locale: {
-      getRegion: () => device.getState().localeRegion,
       uses24HourClock: () => device.getState().uses24HourClock,
     },
     build: { version: "1.0.0", unlockUrl: "https://example.com/unlock" },

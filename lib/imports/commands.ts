@@ -1,4 +1,5 @@
 import { assignPriorities, createRule } from "@/lib/rules/rule-list";
+import { throwSaveError } from "@/lib/storage/errors";
 import { getTimestamp, saveWithResult, type StoreServices } from "@/lib/storage/store-services";
 import type { Lists } from "@/lib/storage/types";
 import { DOCUMENT_VALIDATORS } from "@/lib/storage/validators";
@@ -48,16 +49,14 @@ export function createImportCommands({ database, clock, ids }: StoreServices): I
         return [lists, { ...plan, addedRuleIds: newRules.map(({ id }) => id) }];
       }),
 
-    removePack: (packId) =>
-      saveLists((lists) => {
-        const rules = assignPriorities(removePackItems(lists.rules, packId));
-        const spamEntries = removePackItems(lists.spamEntries, packId);
-        const ruleCount = lists.rules.length - rules.length;
-        const spamEntryCount = lists.spamEntries.length - spamEntries.length;
-        return [
-          { rules, spamEntries },
-          { ruleCount, spamEntryCount },
-        ];
-      }),
+    async removePack(packId) {
+      await loadLists();
+      await database
+        .updateLists(({ rules, spamEntries }) => ({
+          rules: assignPriorities(removePackItems(rules, packId)),
+          spamEntries: removePackItems(spamEntries, packId),
+        }))
+        .catch(throwSaveError);
+    },
   };
 }

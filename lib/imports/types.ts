@@ -44,5 +44,5 @@ export interface ImportCommands {
   /** Appends the rules in batch order. Adds nothing when the batch exceeds a limit. */
   importBatch(batch: ImportBatch): Promise<ImportResult>;
   /** Keeps the items that the user added and those that another imported pack depends on. */
-  removePack(packId: string): Promise<{ ruleCount: number; spamEntryCount: number }>;
+  removePack(packId: string): Promise<void>;
 }

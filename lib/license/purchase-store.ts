@@ -11,7 +11,6 @@ export interface PurchaseState {
   buyUnlock(): Promise<void>;
   /** Rejects when the store cannot verify `code`. */
   restoreUnlock(code: string): Promise<"valid" | "invalid">;
-  saveToken(token: string): Promise<void>;
   /** Saves `unsavedToken`, if there is one. */
   retrySave(): Promise<void>;
   /** Forgets a cancelled or failed attempt. A pending one continues. */
@@ -27,7 +26,14 @@ export function createPurchaseStore(
 ) {
   let attemptCount = 0;
 
-  return createStore<PurchaseState>((set, get) => ({
+  function saveToken(token: string): Promise<void> {
+    return unlockLicense(token).then(
+      () => store.setState({ unsavedToken: null }),
+      () => store.setState({ unsavedToken: token }),
+    );
+  }
+
+  const store = createStore<PurchaseState>((set, get) => ({
     status: "idle",
     unsavedToken: null,
 
@@ -43,7 +49,7 @@ export function createPurchaseStore(
       const timer = setTimeout(() => setStatus("slow"), SLOW_PURCHASE_MS);
       try {
         const { token } = await billing.purchase();
-        await get().saveToken(token);
+        await saveToken(token);
         setStatus("idle");
       } catch (error) {
         setStatus(error instanceof PurchaseError ? error.reason : "failed");
@@ -55,18 +61,12 @@ export function createPurchaseStore(
     async restoreUnlock(code) {
       const token = code.replace(/\s/g, "");
       const result = await billing.restore(token);
-      if (result === "valid") await get().saveToken(token);
+      if (result === "valid") await saveToken(token);
       return result;
     },
 
-    saveToken: (token) =>
-      unlockLicense(token).then(
-        () => set({ unsavedToken: null }),
-        () => set({ unsavedToken: token }),
-      ),
-
     async retrySave() {
-      const { unsavedToken, saveToken } = get();
+      const { unsavedToken } = get();
       if (unsavedToken !== null) await saveToken(unsavedToken);
     },
 
@@ -75,4 +75,6 @@ export function createPurchaseStore(
       if (status === "cancelled" || status === "failed") set({ status: "idle" });
     },
   }));
+
+  return store;
 }

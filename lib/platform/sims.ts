@@ -3,6 +3,5 @@ import { NativeCallControl } from "@/modules/call-control";
 
 export const sims: SimService = {
   listSims: () => NativeCallControl.listSims(),
-  getSimRegion: () => NativeCallControl.getSimRegion(),
   getCapabilities: () => NativeCallControl.getSimCapabilities(),
 };

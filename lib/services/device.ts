@@ -72,8 +72,6 @@ export interface Sim {
 export interface SimService {
   /** Active SIMs in slot order; an absent or disabled SIM is omitted. */
   listSims(): Promise<Reading<Sim[]>>;
-  /** The SIM's country as an upper-case ISO 3166 code, or null without a SIM. */
-  getSimRegion(): Promise<string | null>;
   /** SIM choice needs Android 11, and the ringing SIM needs Android 12. */
   getCapabilities(): { canChooseSim: boolean; canDetectRingingSim: boolean };
 }

@@ -8,8 +8,6 @@ export interface IdGenerator {
 }
 
 export interface LocaleService {
-  /** The locale's country as an upper-case ISO 3166 code. */
-  getRegion(): string | null;
   uses24HourClock(): boolean;
 }
 

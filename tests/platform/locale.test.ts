@@ -1,10 +1,10 @@
-import { nativeModule } from "./native-call-control";
-
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { getCalendars, getLocales } from "expo-localization";
 
-import { getDefaultRegion, locale } from "@/lib/platform/locale";
+import { getDefaultRegion } from "@/lib/platform/locale";
 import { timePicker } from "@/lib/platform/time-picker";
+
+import { nativeModule } from "./native-call-control";
 
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 jest.mock("@react-native-community/datetimepicker", () => ({
@@ -28,14 +28,16 @@ describe("getDefaultRegion", () => {
 
     expect(await getDefaultRegion()).toBe("GB");
   });
-});
 
-describe("getRegion", () => {
-  it.each([null, "", "419"])("returns null for the region code %p", (regionCode) => {
-    jest.mocked(getLocales).mockReturnValue([{ regionCode }]);
+  it.each([null, "", "419"])(
+    "returns null without a SIM for the region code %p",
+    async (regionCode) => {
+      nativeModule.getSimRegion.mockResolvedValue(null);
+      jest.mocked(getLocales).mockReturnValue([{ regionCode }]);
 
-    expect(locale.getRegion()).toBeNull();
-  });
+      expect(await getDefaultRegion()).toBeNull();
+    },
+  );
 });
 
 describe("pickTime", () => {

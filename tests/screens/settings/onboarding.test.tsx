@@ -109,7 +109,7 @@ it("resumes at the same step after the process is killed", async () => {
 });
 
 it("proposes the SIM's country as the home country", async () => {
-  await renderOnboarding(LAST_STEP_INDEX, { region: "FR", localeRegion: "US" });
+  await renderOnboarding(LAST_STEP_INDEX, { region: "FR" });
 
   expect(screen.getByText("France +33")).toBeOnTheScreen();
 });
