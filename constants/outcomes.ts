@@ -5,7 +5,7 @@ interface OutcomeAppearance extends TileAppearance {
   label: string;
 }
 
-export const OUTCOMES: Record<CallOutcome, OutcomeAppearance> = {
+export const OUTCOME_APPEARANCES: Record<CallOutcome, OutcomeAppearance> = {
   allowed: { label: "Allowed", icon: "check-circle", tone: "success" },
   blocked: { label: "Blocked", icon: "block", tone: "danger" },
   rejected: { label: "Rejected", icon: "call-end", tone: "warning" },
@@ -21,5 +21,5 @@ const NOT_PLACED: OutcomeAppearance = {
 
 /** A call that could not be placed is stored as "blocked", although no rule blocked it. */
 export function getOutcomeAppearance(event: Pick<CallEvent, "outcome" | "notes">) {
-  return event.notes.includes("notPlaced") ? NOT_PLACED : OUTCOMES[event.outcome];
+  return event.notes.includes("notPlaced") ? NOT_PLACED : OUTCOME_APPEARANCES[event.outcome];
 }

@@ -14,7 +14,7 @@ export interface TypeAppearance extends TileAppearance {
   description: string;
 }
 
-/** Conditions about the other party are primary; those about the surroundings are accent. */
+/** Conditions about the other party are primary; those about the environment are accent. */
 export const CONDITION_APPEARANCES: Record<ConditionType, TypeAppearance> = {
   contactIs: {
     title: "Contact",

@@ -4,11 +4,11 @@ import { subDays } from "date-fns/subDays";
 import { createRuleSchema } from "@/lib/rules/schema";
 import { createSpamStore } from "@/lib/spam/store";
 
+import { SAMPLE_CALLS_BY_DAY } from "./data/sample-calls";
+import { SAMPLE_RULES, SAMPLE_SPAM_ENTRIES } from "./data/sample-rules";
 import { DEFAULT_DEVICE_STATE } from "./fakes/device-state";
 import { createFakePhone, type FakePhone } from "./fakes/phone";
-import { SAMPLE_CALLS_BY_DAY } from "./data/sample-calls";
 import { SAMPLE_DEVICE_STATE, SAMPLE_MEETING } from "./sample-device";
-import { SAMPLE_RULES, SAMPLE_SPAM_ENTRIES } from "./data/sample-rules";
 import { completeOnboarding, seedRules } from "./seed-data";
 
 async function seedLists({ services }: FakePhone): Promise<void> {
@@ -22,7 +22,7 @@ async function seedLists({ services }: FakePhone): Promise<void> {
   for (const entry of SAMPLE_SPAM_ENTRIES) await spamStore.getState().addEntry(entry);
 }
 
-async function makeSampleCalls(phone: FakePhone, nowMs: number): Promise<void> {
+async function runSampleCalls(phone: FakePhone, nowMs: number): Promise<void> {
   for (const [dayIndex, calls] of SAMPLE_CALLS_BY_DAY.entries()) {
     const day = subDays(nowMs, SAMPLE_CALLS_BY_DAY.length - 1 - dayIndex);
     for (const [time, direction, number, situation] of calls) {
@@ -51,6 +51,6 @@ export async function loadSampleData(phone: FakePhone): Promise<void> {
   });
 
   await seedLists(pastPhone);
-  await makeSampleCalls(pastPhone, nowMs);
+  await runSampleCalls(pastPhone, nowMs);
   await phone.restart().database.runMaintenance();
 }

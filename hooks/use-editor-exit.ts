@@ -4,19 +4,19 @@ import { useEffect, useState } from "react";
 
 import type { CallDirection } from "@/lib/services/call-control";
 
-interface Exit {
+interface ExitTarget {
   /** The Rules tab to show. */
   direction: CallDirection;
   /** A screen to open on top of it. */
   nextRoute?: string;
 }
 
-/** Holds back every way of leaving while `isDirty`, except `exitToRules`, until the user confirms. */
+/** Blocks navigation away while `isDirty`, except `exitToRules`, until the user confirms. */
 export function useEditorExit(isDirty: boolean) {
   const router = useRouter();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const [exit, exitToRules] = useState<Exit | null>(null);
+  const [exit, exitToRules] = useState<ExitTarget | null>(null);
 
   usePreventRemove(isDirty && exit === null, ({ data }) => setBlockedAction(data.action));
 
@@ -30,7 +30,7 @@ export function useEditorExit(isDirty: boolean) {
   return {
     exitToRules,
     isConfirmingDiscard: blockedAction !== null,
-    keepEditing: () => setBlockedAction(null),
+    cancelDiscard: () => setBlockedAction(null),
     discardChanges() {
       setBlockedAction(null);
       if (blockedAction) navigation.dispatch(blockedAction);

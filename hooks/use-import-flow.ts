@@ -26,7 +26,7 @@ export function useImportFlow() {
   const { previewImport, importBatch } = useImportCommands();
   const [state, setState] = useState<ImportState>({ step: "loading" });
   const [sourceName, setSourceName] = useState("");
-  const [isSheetVisible, setSheetVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   /** Cleared by closing the sheet, so that a slow source is not imported after "Cancel". */
   const activeSource = useRef<ImportSource | null>(null);
 
@@ -37,14 +37,14 @@ export function useImportFlow() {
       setState({ step: "failed", message: getUserMessage(error) });
     }
     // A write cannot be cancelled, so its outcome is shown even if the sheet was closed meanwhile.
-    setSheetVisible(true);
+    setIsSheetVisible(true);
   }
 
   async function startImport(source: ImportSource): Promise<void> {
     activeSource.current = source;
     setSourceName(source.name);
     setState({ step: "loading" });
-    setSheetVisible(true);
+    setIsSheetVisible(true);
     try {
       // Lets the busy state render before a large file is parsed.
       await yieldToEventLoop();
@@ -70,7 +70,7 @@ export function useImportFlow() {
 
   function closeSheet(): void {
     activeSource.current = null;
-    setSheetVisible(false);
+    setIsSheetVisible(false);
   }
 
   return { state, sourceName, isSheetVisible, startImport, confirmImport, closeSheet };

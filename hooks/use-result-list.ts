@@ -14,15 +14,15 @@ const getIndexKey = (_item: unknown, index: number) => String(index);
  */
 export function useResultList<Item>(items: readonly Item[], query: string) {
   const ref = useRef<FlatList<Item>>(null);
-  const [drawnQuery, setDrawnQuery] = useState(query);
+  const [renderedQuery, setRenderedQuery] = useState(query);
 
   useEffect(() => {
-    if (query === drawnQuery) return;
+    if (query === renderedQuery) return;
     ref.current?.scrollToOffset({ offset: 0, animated: false });
-    const timer = setTimeout(() => setDrawnQuery(query), REMAINING_ROWS_DELAY_MS);
+    const timer = setTimeout(() => setRenderedQuery(query), REMAINING_ROWS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [query, drawnQuery]);
+  }, [query, renderedQuery]);
 
-  const data = query === drawnQuery ? items : items.slice(0, LONG_LIST_PROPS.initialNumToRender);
+  const data = query === renderedQuery ? items : items.slice(0, LONG_LIST_PROPS.initialNumToRender);
   return { ref, data, keyExtractor: getIndexKey };
 }

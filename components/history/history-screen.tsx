@@ -42,7 +42,7 @@ function HistoryPlaceholder({ status, loadEvents }: HistoryState) {
   );
 }
 
-function FilledHistory({ events, isComplete }: HistoryState) {
+function HistoryWithEvents({ events, isComplete }: HistoryState) {
   const { lifecycle, locale } = useServices();
   const todayEpochMs = startOfDay(useCurrentTime()).getTime();
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -91,7 +91,7 @@ function FilledHistory({ events, isComplete }: HistoryState) {
 
 export function HistoryScreen() {
   const history = useCallHistory();
-  if (history.events.length > 0) return <FilledHistory {...history} />;
+  if (history.events.length > 0) return <HistoryWithEvents {...history} />;
   return (
     <Screen header={<TabHeader title="History" />}>
       <HistoryPlaceholder {...history} />

@@ -5,7 +5,7 @@ import { formatCount } from "@/lib/text";
 
 import { ImportNotices, type ImportNoticesProps } from "./import-notices";
 
-const LISTS = [
+const LIST_ROWS = [
   { name: "rules", title: "Rules", icon: "rule", tone: "primary" },
   { name: "spamEntries", title: "Spam numbers", icon: "block", tone: "danger" },
 ] as const;
@@ -19,7 +19,7 @@ function CountChip(props: { count: number; singular: string; plural?: string; to
 export function ImportSummary(props: ImportNoticesProps) {
   const { plan, invalidLabels, isImported } = props;
   const { additions, duplicates } = plan;
-  const lists = LISTS.filter(({ name }) =>
+  const lists = LIST_ROWS.filter(({ name }) =>
     [additions, duplicates, invalidLabels].some((group) => group[name].length > 0),
   );
 

@@ -14,7 +14,7 @@ export function RemovePackButton({ packId, lists }: { packId: string; lists: Lis
   const { removePack } = useImportCommands();
   const { showSnackbar } = useSnackbar();
   const showError = useErrorSnackbar();
-  const [isConfirming, setConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   const { mutate, isPending } = useMutation({
     mutationFn: () => removePack(packId),
@@ -26,7 +26,7 @@ export function RemovePackButton({ packId, lists }: { packId: string; lists: Lis
   });
 
   function confirmRemoval() {
-    setConfirming(false);
+    setIsConfirming(false);
     mutate();
   }
 
@@ -36,7 +36,7 @@ export function RemovePackButton({ packId, lists }: { packId: string; lists: Lis
         variant="danger"
         label="Remove pack"
         loading={isPending}
-        onPress={() => setConfirming(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
         destructive
@@ -45,7 +45,7 @@ export function RemovePackButton({ packId, lists }: { packId: string; lists: Lis
         message={describePackRemoval(lists, packId)}
         confirmLabel="Remove"
         onConfirm={confirmRemoval}
-        onCancel={() => setConfirming(false)}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

@@ -7,7 +7,7 @@ import { useApplyRemedy } from "@/hooks/use-apply-remedy";
 import type { PermissionName } from "@/lib/services/permissions";
 import type { Reading } from "@/lib/services/reading";
 
-const SOURCES = {
+const PERMISSION_TEXTS = {
   contacts: { icon: "contacts", noun: "contacts", reason: "to recognize who a call is with" },
   phone: { icon: "sim-card", noun: "SIMs", reason: "to tell which one a call is on" },
   calendar: { icon: "event", noun: "calendars", reason: "to know when you’re in a meeting" },
@@ -17,14 +17,14 @@ const SOURCES = {
 interface ReadingGateProps<Value> {
   query: UseQueryResult<Reading<Value>>;
   /** The permission that the read needs. */
-  permission: keyof typeof SOURCES;
+  permission: keyof typeof PERMISSION_TEXTS;
   children: (value: Value) => ReactNode;
 }
 
 /** Renders a device read's loading, permission and failure states, and `children` once it has a value. */
 export function ReadingGate<Value>({ query, permission, children }: ReadingGateProps<Value>) {
   const applyRemedy = useApplyRemedy();
-  const { icon, noun, reason } = SOURCES[permission];
+  const { icon, noun, reason } = PERMISSION_TEXTS[permission];
 
   if (query.isPending) return <LoadingState />;
   if (query.data?.isAvailable) return children(query.data.value);

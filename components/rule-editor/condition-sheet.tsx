@@ -17,7 +17,7 @@ import { hasPicker, hasVirtualizedPicker } from "./pickers/condition-picker";
 const TEXT_PARAM_NAMES = ["pattern", "text", "keyword"];
 
 /** Where leaving a picker leads. */
-type Exit = "typeGrid" | "editor";
+type ExitTarget = "typeGrid" | "editor";
 
 interface ConditionSheetProps {
   visible: boolean;
@@ -42,7 +42,7 @@ export function ConditionSheet({
   const [draft, setDraft] = useState(initialCondition);
   const [isDirty, setIsDirty] = useState(false);
   const [showsError, setShowsError] = useState(false);
-  const [pendingExit, setPendingExit] = useState<Exit | null>(null);
+  const [pendingExit, setPendingExit] = useState<ExitTarget | null>(null);
 
   function selectType(type: ConditionType) {
     if (hasPicker(type)) setDraft(createConditionDraft(type));
@@ -60,7 +60,7 @@ export function ConditionSheet({
     else setShowsError(true);
   }
 
-  function discardDraft(exit: Exit) {
+  function discardDraft(exit: ExitTarget) {
     setPendingExit(null);
     setIsDirty(false);
     setShowsError(false);
@@ -68,7 +68,7 @@ export function ConditionSheet({
     else setDraft(null);
   }
 
-  const requestExit = (exit: Exit) => (isDirty ? setPendingExit(exit) : discardDraft(exit));
+  const requestExit = (exit: ExitTarget) => (isDirty ? setPendingExit(exit) : discardDraft(exit));
 
   const error = draft && showsError ? validateCondition(draft, homeRegion).error : null;
   const isTextError = error !== null && TEXT_PARAM_NAMES.includes(error.paramName);

@@ -110,7 +110,7 @@ export function RuleEditor({ initialValues, storedRule, shouldEnable = false }: 
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         onConfirm={exit.discardChanges}
-        onCancel={exit.keepEditing}
+        onCancel={exit.cancelDiscard}
       />
       <ConfirmDialog
         visible={isSuggestingTestCall}

@@ -18,7 +18,7 @@ import { RuleCard } from "./rule-card";
 
 /** Leaves shorter vertical moves to the scroll view, and horizontal ones to the swipe. */
 const DRAG_START_DISTANCE = 10;
-const CARDS_PER_SCREEN = 7;
+const INITIAL_CARD_COUNT = 7;
 
 interface RuleListProps {
   direction: CallDirection;
@@ -43,7 +43,7 @@ export function RuleList({ direction, rules, header }: RuleListProps) {
     if (from !== to) reorderRules(direction, data);
   }
 
-  // Warnings are computed here, so that only the rendered cards pay for the shadowing check.
+  // Warnings are computed here, so that the shadowing check runs only for rendered cards.
   function renderCard({ item: rule, drag, isActive }: RenderItemParams<Rule>) {
     const [warning] = listRuleWarnings(rule, rules, deviceStatus);
     return (
@@ -66,7 +66,7 @@ export function RuleList({ direction, rules, header }: RuleListProps) {
       {...LONG_LIST_PROPS}
       testID="rule-list"
       {...scrollGestureProps}
-      initialNumToRender={CARDS_PER_SCREEN}
+      initialNumToRender={INITIAL_CARD_COUNT}
       data={rules}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}

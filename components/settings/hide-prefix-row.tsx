@@ -13,7 +13,7 @@ const NETWORK_LABELS: Record<HidePrefix, string> = {
   "141": "United Kingdom and Ireland",
 };
 
-const OPTIONS = HIDE_PREFIXES.map((value) => ({
+const PREFIX_OPTIONS = HIDE_PREFIXES.map((value) => ({
   value,
   label: value,
   subtitle: NETWORK_LABELS[value],
@@ -39,7 +39,7 @@ export function HidePrefixRow() {
       tone="primary"
       title="Hide prefix"
       description="The code that Ringrule dials before a number to hide yours. Which one works depends on your carrier."
-      options={OPTIONS}
+      options={PREFIX_OPTIONS}
       value={settings.hidePrefix}
       onChange={(hidePrefix) => updateSettings({ hidePrefix }).then(suggestTestCall, showError)}
     />

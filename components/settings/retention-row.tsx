@@ -7,7 +7,7 @@ import { RETENTION_DAY_OPTIONS, type RetentionDays } from "@/lib/settings/types"
 
 import { ChoiceRow } from "./choice-row";
 
-const OPTIONS = RETENTION_DAY_OPTIONS.map((value) => ({ value, label: `${value} days` }));
+const RETENTION_OPTIONS = RETENTION_DAY_OPTIONS.map((value) => ({ value, label: `${value} days` }));
 
 export function RetentionRow() {
   const retentionDays = useSettingsStore((state) => state.settings.retentionDays);
@@ -34,7 +34,7 @@ export function RetentionRow() {
         tone="success"
         title="Keep history"
         description="Older calls are deleted from Ringrule’s History. Your phone app’s call log isn’t affected."
-        options={OPTIONS}
+        options={RETENTION_OPTIONS}
         value={retentionDays}
         onChange={changeRetention}
       />

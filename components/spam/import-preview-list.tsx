@@ -9,13 +9,13 @@ import { formatInteger } from "@/lib/text";
 import { CoveredContactsWarning } from "./covered-contacts-warning";
 import { PatternRow, SPAM_ROW_CLASS_NAME } from "./spam-entry-row";
 
-const GROUPS = [
+const PREVIEW_GROUPS = [
   { name: "additions", label: "New" },
   { name: "duplicates", label: "Duplicates" },
   { name: "skipped", label: "Skipped" },
 ] as const;
 
-type GroupName = (typeof GROUPS)[number]["name"];
+type GroupName = (typeof PREVIEW_GROUPS)[number]["name"];
 
 function PreviewRow({ item, groupName }: { item: ImportPreviewItem; groupName: GroupName }) {
   if ("normalized" in item) {
@@ -41,7 +41,7 @@ function PreviewRow({ item, groupName }: { item: ImportPreviewItem; groupName: G
 export function ImportPreviewList(props: { sourceName: string; preview: SpamImportPreview }) {
   const { sourceName, preview } = props;
   const { additions, limitMessage } = preview;
-  const groups = GROUPS.filter(({ name }) => preview[name].length > 0);
+  const groups = PREVIEW_GROUPS.filter(({ name }) => preview[name].length > 0);
   const [groupName, setGroupName] = useState<GroupName>(groups[0]?.name ?? "additions");
   const patterns = useMemo(() => additions.map(({ normalized }) => normalized), [additions]);
 

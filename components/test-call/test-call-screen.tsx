@@ -26,8 +26,8 @@ import { listTestOptions } from "@/lib/preview/test-options";
 import type { CallDirection } from "@/lib/services/call-control";
 import { getValueOrDefault } from "@/lib/services/reading";
 
-import { CircumstanceDetails } from "./circumstance-details";
-import { CircumstancePills } from "./circumstance-pills";
+import { EnvironmentDetails } from "./environment-details";
+import { EnvironmentPills } from "./environment-pills";
 import { NumberField } from "./number-field";
 import { TestResult } from "./test-result";
 
@@ -67,8 +67,8 @@ function TestCallForm({ direction, event }: TestCallFormProps) {
       <NumberField form={form} onChange={updateForm} />
 
       <SectionLabel>Pretend that</SectionLabel>
-      <CircumstancePills form={form} options={options} onChange={updateForm} />
-      <CircumstanceDetails
+      <EnvironmentPills form={form} options={options} onChange={updateForm} />
+      <EnvironmentDetails
         form={form}
         options={options}
         sims={sims}

@@ -1,7 +1,9 @@
 import { View } from "react-native";
+
 import { TINT_CLASSES, type Tone } from "@/constants/theme";
 import { useStackedLayout } from "@/hooks/use-stacked-layout";
 import { mergeClassNames } from "@/lib/class-names";
+
 import { Button } from "./button";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -30,7 +32,7 @@ export function Banner({
 
   return (
     <View
-      // A card's strip comes and goes as its list scrolls, which is not news.
+      // An attached banner mounts whenever its list scrolls, so it is not announced.
       aria-live={attached ? "off" : "polite"}
       className={mergeClassNames(
         isStacked ? "flex-col" : "flex-row items-center",

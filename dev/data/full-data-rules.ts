@@ -15,7 +15,7 @@ const OUTGOING_ACTIONS: ActionDefinition[] = [
   { type: "chooseSim", params: { subscriptionId: 2 }, displayNames: { 2: "Work" } },
 ];
 
-/** A stranger passes the first two conditions and fails the third, so all three are evaluated. */
+/** An unknown number passes the first two conditions and fails the third, so all three are evaluated. */
 function generateConditions(
   index: number,
   groups: DeviceState["groups"],

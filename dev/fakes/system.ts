@@ -32,7 +32,7 @@ function createFakeDocuments(device: Device): DocumentService {
 
 export function createFakeSystemServices(device: Device): SystemServices {
   const openLink = async (link: string) => device.setState({ lastOpenedLink: link });
-  const skipVibration = () => {};
+  const ignoreHaptic = () => {};
 
   return {
     clock: { getEpochMs: () => getDeviceEpochMs(device.getState()) },
@@ -50,7 +50,7 @@ export function createFakeSystemServices(device: Device): SystemServices {
         return sharedText;
       },
     },
-    haptics: { playSelection: skipVibration, playSuccess: skipVibration, playError: skipVibration },
+    haptics: { playSelection: ignoreHaptic, playSuccess: ignoreHaptic, playError: ignoreHaptic },
     timePicker: {
       async pickTime() {
         const { nextPickedTime } = device.getState();

@@ -6,7 +6,10 @@ import type { CallResult } from "../fakes/telecom/types";
 import { useCallStore } from "./call-store";
 import { useDeviceState, usePhone } from "./simulator-context";
 
-const STATUSES: Record<CallResult["status"], { title: string; icon: IconName; tone: Tone }> = {
+const STATUS_APPEARANCES: Record<
+  CallResult["status"],
+  { title: string; icon: IconName; tone: Tone }
+> = {
   rang: { title: "The phone rang", icon: "ring-volume", tone: "success" },
   silenced: { title: "The phone rang silently", icon: "notifications-off", tone: "accent" },
   rejected: { title: "The call was rejected", icon: "call-end", tone: "warning" },
@@ -54,7 +57,7 @@ export function CallResultCard() {
     );
   }
 
-  const { title, icon, tone } = STATUSES[result.status];
+  const { title, icon, tone } = STATUS_APPEARANCES[result.status];
   const dialedNumber = result.direction === "outgoing" ? result.dialedNumber : null;
   return (
     <Card role="status">

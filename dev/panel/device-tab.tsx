@@ -4,8 +4,8 @@ import { setSimEnabled } from "../fakes/device-state";
 import { SAMPLE_DEVICE_STATE } from "../sample-device";
 import { ClockSection } from "./clock-section";
 import { DeviceChoice, DeviceSwitch, Section } from "./device-controls";
+import { EnvironmentSection } from "./environment-section";
 import { useDeviceState, usePhone, useUpdateDevice } from "./simulator-context";
-import { SurroundingsSection } from "./surroundings-section";
 
 function SimSection() {
   const phone = usePhone();
@@ -73,7 +73,7 @@ export function DeviceTab() {
   return (
     <>
       <ClockSection />
-      <SurroundingsSection />
+      <EnvironmentSection />
       <SimSection />
       <AddressBookSection />
     </>

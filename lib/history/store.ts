@@ -23,37 +23,43 @@ function sortEvents(events: CallEvent[]): CallEvent[] {
 
 export function createHistoryStore({ database }: StoreServices) {
   /** Null until loading starts. Clearing the history replaces it, which cancels a load. */
-  let loaded: { seenIds: Set<string>; unpublishedEvents: CallEvent[] } | null = null;
+  let loadState: { seenIds: Set<string>; unpublishedEvents: CallEvent[] } | null = null;
   let firstPageLoad: Promise<void> = Promise.resolve();
 
   /** A page can contain an event that a notification has already added or removed. */
   function takeUnseenEvents(events: CallEvent[]): CallEvent[] {
-    const unseenEvents = events.filter(({ id }) => !loaded?.seenIds.has(id));
-    for (const { id } of unseenEvents) loaded?.seenIds.add(id);
+    const unseenEvents = events.filter(({ id }) => !loadState?.seenIds.has(id));
+    for (const { id } of unseenEvents) loadState?.seenIds.add(id);
     return unseenEvents;
   }
 
   async function loadPage(cursor: number | null): Promise<void> {
-    const current = loaded;
+    const activeLoad = loadState;
     try {
       const size = cursor === null ? FIRST_PAGE_SIZE : PAGE_SIZE;
       const { events, nextCursor } = await database.readHistoryPage(cursor, size, isValidEvent);
-      if (!current || current !== loaded) return;
-      current.unpublishedEvents.push(...takeUnseenEvents(events));
+      if (!activeLoad || activeLoad !== loadState) return;
+      activeLoad.unpublishedEvents.push(...takeUnseenEvents(events));
 
       // Publishing when the list has doubled keeps the screens' total work linear.
       const shownEvents = store.getState().events;
       const isComplete = nextCursor === null;
-      if (cursor === null || isComplete || current.unpublishedEvents.length >= shownEvents.length) {
-        const allEvents = sortEvents(shownEvents.concat(current.unpublishedEvents.splice(0)));
+      if (
+        cursor === null ||
+        isComplete ||
+        activeLoad.unpublishedEvents.length >= shownEvents.length
+      ) {
+        const allEvents = sortEvents(shownEvents.concat(activeLoad.unpublishedEvents.splice(0)));
         store.setState({ status: "ready", isComplete, events: allEvents });
       }
       if (nextCursor !== null) {
-        void yieldToEventLoop().then(() => (current === loaded ? loadPage(nextCursor) : undefined));
+        void yieldToEventLoop().then(() =>
+          activeLoad === loadState ? loadPage(nextCursor) : undefined,
+        );
       }
     } catch {
-      if (current !== loaded) return;
-      loaded = null;
+      if (activeLoad !== loadState) return;
+      loadState = null;
       store.setState({ status: "error", events: [] });
     }
   }
@@ -64,8 +70,8 @@ export function createHistoryStore({ database }: StoreServices) {
     events: [],
 
     loadEvents() {
-      if (!loaded) {
-        loaded = { seenIds: new Set(), unpublishedEvents: [] };
+      if (!loadState) {
+        loadState = { seenIds: new Set(), unpublishedEvents: [] };
         set({ status: "loading" });
         firstPageLoad = loadPage(null);
       }
@@ -77,16 +83,16 @@ export function createHistoryStore({ database }: StoreServices) {
 
   database.subscribe((event) => {
     if (event.type === "historyCleared") {
-      loaded = { seenIds: new Set(), unpublishedEvents: [] };
+      loadState = { seenIds: new Set(), unpublishedEvents: [] };
       store.setState({ status: "ready", isComplete: true, events: [] });
-    } else if (loaded && event.type === "eventsAdded") {
+    } else if (loadState && event.type === "eventsAdded") {
       const addedEvents = takeUnseenEvents(event.events).reverse();
       store.setState(({ events }) => ({ events: sortEvents(addedEvents.concat(events)) }));
-    } else if (loaded && event.type === "eventsRemoved") {
+    } else if (loadState && event.type === "eventsRemoved") {
       const removedIds = new Set(event.ids);
       const isKept = ({ id }: CallEvent) => !removedIds.has(id);
-      for (const id of removedIds) loaded.seenIds.add(id);
-      loaded.unpublishedEvents = loaded.unpublishedEvents.filter(isKept);
+      for (const id of removedIds) loadState.seenIds.add(id);
+      loadState.unpublishedEvents = loadState.unpublishedEvents.filter(isKept);
       store.setState(({ events }) => ({ events: events.filter(isKept) }));
     }
   });

@@ -33,7 +33,7 @@ function addPackIds<Item extends PackItem>(
   return nextItems.some((item, index) => item !== items[index]) ? nextItems : items;
 }
 
-/** Records on each stored item the packs of the skipped `duplicates` that it stands in for. */
+/** Records on each stored item the packs of the skipped `duplicates` that equal it. */
 export function addDependentPacks(lists: Lists, duplicates: ImportBatch): Lists {
   return {
     rules: addPackIds(

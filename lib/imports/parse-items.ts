@@ -31,7 +31,7 @@ function getItemLabel(item: unknown, index: number): string {
   return hasLabel ? truncateText(label, MAX_RULE_NAME_LENGTH) : `Item ${index + 1}`;
 }
 
-/** Parses each item on its own, so that an invalid one (null from `parseItem`) costs only itself. */
+/** Parses each item on its own, so that an invalid one (null from `parseItem`) affects no other. */
 export function parseItems<Item>(items: unknown[], parseItem: (item: unknown) => Item | null) {
   const validItems: Item[] = [];
   const invalidLabels: string[] = [];

@@ -15,7 +15,7 @@ export function listPackRules(rules: Rule[], packId: string): Rule[] {
   return rules.filter((rule) => listPackIds(rule).includes(packId));
 }
 
-/** Stands in for an imported pack that the catalogue does not list, so that it can be removed. */
+/** A placeholder for an imported pack that the catalogue does not list, so that it can be removed. */
 export function summarizeUnlistedPack(packId: string, rules: Rule[]): PackSummary {
   return {
     id: packId,

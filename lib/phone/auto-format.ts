@@ -1,6 +1,6 @@
 import { extractDigits, foldToAscii } from "@/lib/phone/characters";
 import { isDateText } from "@/lib/phone/date-text";
-import { parseNumber } from "@/lib/phone/library";
+import { parseNumber } from "@/lib/phone/libphonenumber";
 import type { RegionCode } from "@/lib/phone/region";
 
 const DIGITS_AND_SEPARATORS = /^[\d(][\d ()./-]*$/;

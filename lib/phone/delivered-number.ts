@@ -1,6 +1,6 @@
 import { removeSeparators } from "@/lib/phone/characters";
 import { splitDialString } from "@/lib/phone/dial-string";
-import { parseNumber } from "@/lib/phone/library";
+import { parseNumber } from "@/lib/phone/libphonenumber";
 import type { RegionCode } from "@/lib/phone/region";
 
 /** Converts a typed dial string to what Android hands to the redirection service. */

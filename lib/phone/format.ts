@@ -1,5 +1,5 @@
 import { splitDialString } from "@/lib/phone/dial-string";
-import { parseNumber, parsePartialNumber } from "@/lib/phone/library";
+import { parseNumber, parsePartialNumber } from "@/lib/phone/libphonenumber";
 
 /** Groups an E.164 number for display, as "+31 6 1234 5678". Other text is unchanged. */
 export function formatPhoneNumber(normalized: string): string {

@@ -1,7 +1,7 @@
 import { extractDigits, isNumeric, removeSeparators } from "@/lib/phone/characters";
 import { splitDialString } from "@/lib/phone/dial-string";
 import { isEmergencyNumber } from "@/lib/phone/exempt-numbers";
-import { getDialingPlan, parseNumber } from "@/lib/phone/library";
+import { getDialingPlan, parseNumber } from "@/lib/phone/libphonenumber";
 import { normalizePhoneNumber } from "@/lib/phone/normalize";
 import {
   getCallingCode,
@@ -20,7 +20,7 @@ export interface DialRewrite {
 
 const REGIONS_THAT_RESERVE_141: readonly RegionCode[] = ["GB", "GG", "IE", "IM", "JE"];
 
-/** An ordinary number mistaken for a hidden one would be dialed showing, so doubt means false. */
+/** False when ambiguous, because a number misread as hidden is dialed with the caller ID. */
 function startsWith141Prefix(digits: string, homeRegion: RegionCode): boolean {
   const remainder = digits.slice(3);
   if (!digits.startsWith("141") || !isNumeric(remainder)) return false;

@@ -1,6 +1,6 @@
 import { isNumeric, removeSeparators } from "@/lib/phone/characters";
 import { splitDialString } from "@/lib/phone/dial-string";
-import { parseNumber } from "@/lib/phone/library";
+import { parseNumber } from "@/lib/phone/libphonenumber";
 import type { RegionCode } from "@/lib/phone/region";
 
 const SHORT_CODE = /^\d{1,6}$/;

@@ -1,5 +1,5 @@
 import { foldToAscii, isNumeric, removeSeparators } from "@/lib/phone/characters";
-import { getDialingPlan } from "@/lib/phone/library";
+import { getDialingPlan } from "@/lib/phone/libphonenumber";
 import { normalizeRangePrefix } from "@/lib/phone/range-prefix";
 import { getCallingCode, type RegionCode } from "@/lib/phone/region";
 

@@ -1,4 +1,4 @@
-import { getDialingPlan, parsePartialNumber, type DialingPlan } from "@/lib/phone/library";
+import { getDialingPlan, parsePartialNumber, type DialingPlan } from "@/lib/phone/libphonenumber";
 import { getCallingCode, type RegionCode } from "@/lib/phone/region";
 
 /** Their national format reorders digits, which only the library's partial parser can undo. */

@@ -1,7 +1,7 @@
 import regionNames from "countries-list/minimal/countries.en.min.json";
 import { getCountries } from "libphonenumber-js/core";
 
-import { metadata, parsePartialNumber } from "@/lib/phone/library";
+import { metadata, parsePartialNumber } from "@/lib/phone/libphonenumber";
 import { getCallingCode, type RegionCode } from "@/lib/phone/region";
 
 export interface RegionListItem {

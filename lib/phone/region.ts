@@ -4,7 +4,7 @@ import {
   type CountryCode,
 } from "libphonenumber-js/core";
 
-import { metadata, parseNumber } from "@/lib/phone/library";
+import { metadata, parseNumber } from "@/lib/phone/libphonenumber";
 
 /** An ISO 3166-1 code that has a numbering plan, such as "NL". */
 export type RegionCode = CountryCode;

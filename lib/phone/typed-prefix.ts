@@ -1,5 +1,5 @@
 import { addHidePrefix } from "@/lib/phone/hide-prefix";
-import { parseNumber } from "@/lib/phone/library";
+import { parseNumber } from "@/lib/phone/libphonenumber";
 import { normalizePhoneNumber } from "@/lib/phone/normalize";
 import { getCallingCode, type RegionCode } from "@/lib/phone/region";
 

@@ -1,4 +1,4 @@
-import { isPlacedFirst } from "@/lib/rules/placement";
+import { shouldInsertFirst } from "@/lib/rules/default-priority";
 import type { Rule, RuleDefinition } from "@/lib/rules/types";
 
 const DRAFT_ID = "draft";
@@ -30,5 +30,8 @@ export function insertDraft(
     return { draft, rules: rules.map((rule) => (rule === storedRule ? draft : rule)) };
   }
   const otherRules = rules.filter((rule) => rule !== storedRule);
-  return { draft, rules: isPlacedFirst(draft) ? [draft, ...otherRules] : [...otherRules, draft] };
+  return {
+    draft,
+    rules: shouldInsertFirst(draft) ? [draft, ...otherRules] : [...otherRules, draft],
+  };
 }

@@ -61,7 +61,7 @@ function toCall(event: CallEvent, homeRegion: RegionCode): Call {
 
 /**
  * Builds the context of each past call: today's contacts and spam list, the call's own time and
- * earlier calls, and the surroundings only where the call recorded them.
+ * earlier calls, and the environment values only where the call recorded them.
  */
 export function createReplayContexts(
   events: readonly CallEvent[],

@@ -27,7 +27,7 @@ export interface ReplayResult {
   callCount: number;
   /** Calls that the rules decide differently with the draft than without it, newest first. */
   changes: ReplayChange[];
-  /** Calls whose result depends on surroundings or an answer that was not recorded. */
+  /** Calls whose result depends on an environment value or an answer that was not recorded. */
   unknownEvents: CallEvent[];
 }
 

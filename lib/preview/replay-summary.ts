@@ -3,7 +3,7 @@ import { formatCount } from "@/lib/text";
 
 import type { ReplayChange, ReplayResult } from "./replay-draft";
 
-const VERBS: Record<CallOutcome, string> = {
+const OUTCOME_VERBS: Record<CallOutcome, string> = {
   allowed: "let through",
   blocked: "blocked",
   rejected: "rejected",
@@ -25,16 +25,16 @@ export function summarizeReplay({ callCount, changes, unknownEvents }: ReplayRes
   headline: string;
   unknownNote: string | null;
 } {
-  const describeShare = (count: number) =>
+  const describeCallCount = (count: number) =>
     callCount === 1 ? "your last call" : `${count} of your last ${callCount} calls`;
   const unknownCause = "surroundings or your answer weren’t recorded";
   const [firstChange] = changes;
 
   if (firstChange) {
     const hasOneOutcome = changes.every(({ outcome }) => outcome === firstChange.outcome);
-    const verb = hasOneOutcome ? VERBS[firstChange.outcome] : "changed";
+    const verb = hasOneOutcome ? OUTCOME_VERBS[firstChange.outcome] : "changed";
     return {
-      headline: `Would have ${verb} ${describeShare(changes.length)}${describeContacts(changes)}`,
+      headline: `Would have ${verb} ${describeCallCount(changes.length)}${describeContacts(changes)}`,
       unknownNote:
         unknownEvents.length > 0
           ? `Can’t tell for ${formatCount(unknownEvents.length, "other call")}: the ${unknownCause}`
@@ -43,7 +43,7 @@ export function summarizeReplay({ callCount, changes, unknownEvents }: ReplayRes
   }
   if (unknownEvents.length > 0) {
     return {
-      headline: `Can’t tell for ${describeShare(unknownEvents.length)}`,
+      headline: `Can’t tell for ${describeCallCount(unknownEvents.length)}`,
       unknownNote: `The ${unknownCause}`,
     };
   }

@@ -17,7 +17,7 @@ export interface TestCallInput extends CallDetails, Required<RecordedEnvironment
 }
 
 /**
- * Decides an imagined call with the stored rules, as a real one would be decided, and returns the
+ * Decides a simulated call with the stored rules, as a real one would be decided, and returns the
  * event that it would log. It places nothing and saves nothing.
  */
 export async function testCall(input: TestCallInput, services: CallServices): Promise<CallEvent> {

@@ -12,7 +12,7 @@ export interface QuestionOption {
   text: string;
 }
 
-/** The circumstances that a test offers. */
+/** The environment values that the test form offers. */
 export interface TestOptions {
   ssids: string[];
   devices: NamedOption[];

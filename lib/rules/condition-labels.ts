@@ -10,7 +10,7 @@ const MAX_LISTED_NAME_COUNT = 2;
 /** ISO order: index 0 is day 1. */
 export const WEEKDAY_NAMES = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"] as const;
 
-const DAY_SET_NAMES: Record<string, string> = {
+const DAY_SET_LABELS: Record<string, string> = {
   "1234567": "every day",
   "12345": "weekdays",
   "67": "weekends",
@@ -31,7 +31,8 @@ function formatSelection(ids: string[], condition: ConditionDefinition, noun: st
 export function formatDaysOfWeek(daysOfWeek: number[]): string {
   const sortedDays = [...new Set(daysOfWeek)].sort();
   return (
-    DAY_SET_NAMES[sortedDays.join("")] ?? sortedDays.map((day) => WEEKDAY_NAMES[day - 1]).join(", ")
+    DAY_SET_LABELS[sortedDays.join("")] ??
+    sortedDays.map((day) => WEEKDAY_NAMES[day - 1]).join(", ")
   );
 }
 

@@ -5,7 +5,7 @@ import { capitalizeText, truncateText } from "@/lib/text";
 import { describeAction } from "./summary";
 import type { ActionType, ConditionDefinition, ConditionType, RuleDefinition } from "./types";
 
-const VERBS: Partial<Record<ActionType, string>> = {
+const ACTION_VERBS: Partial<Record<ActionType, string>> = {
   block: "Block",
   reject: "Reject",
   silence: "Silence",
@@ -13,7 +13,7 @@ const VERBS: Partial<Record<ActionType, string>> = {
   logOnly: "Log",
 };
 
-const SUBJECTS: Partial<Record<ConditionType, string>> = {
+const CONDITION_SUBJECTS: Partial<Record<ConditionType, string>> = {
   anyCall: "all calls",
   inSpamList: "spam",
   anonymous: "hidden callers",
@@ -28,7 +28,7 @@ function describeSubject(condition: ConditionDefinition | undefined): string | u
   if (!condition || condition.negate) return undefined;
   if (condition.type === "numberMatches") return formatPattern(condition.params.pattern);
   if (condition.type !== "contactIs" && condition.type !== "inGroup") {
-    return SUBJECTS[condition.type];
+    return CONDITION_SUBJECTS[condition.type];
   }
   const names = Object.values(condition.displayNames ?? {});
   return names.length === 1 ? names[0] : undefined;
@@ -37,7 +37,7 @@ function describeSubject(condition: ConditionDefinition | undefined): string | u
 /** "Block spam" or "Hide my number", from the first action and condition. Empty without an action. */
 export function suggestRuleName({ conditions, actions: [action] }: RuleDefinition): string {
   if (!action) return "";
-  const verb = VERBS[action.type];
+  const verb = ACTION_VERBS[action.type];
   const name = verb
     ? `${verb} ${describeSubject(conditions[0]) ?? "calls"}`
     : capitalizeText(describeAction(action));

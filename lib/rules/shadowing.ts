@@ -4,7 +4,7 @@ import { listActiveRules } from "@/lib/rules/rule-list";
 
 import type { ActionType, ConditionDefinition, Rule } from "./types";
 
-const VERDICT_TYPES: readonly ActionType[] = ["block", "reject", "silence", "allow"];
+const DISPOSITION_ACTION_TYPES: readonly ActionType[] = ["block", "reject", "silence", "allow"];
 
 /** The parameter of a condition that is true when any item of the list applies. */
 function getAlternatives(condition: ConditionDefinition): readonly string[] | null {
@@ -66,7 +66,7 @@ function doesOverrideActions(earlier: Rule, later: Rule): boolean {
   if (earlier.stopAfterMatch) return true;
   // An outgoing block can be overridden by an allow above it, which lets evaluation continue.
   if (earlier.direction === "incoming" && hasAction(earlier, "block", "reject", "allow")) {
-    return later.actions.every(({ type }) => VERDICT_TYPES.includes(type));
+    return later.actions.every(({ type }) => DISPOSITION_ACTION_TYPES.includes(type));
   }
   if (later.stopAfterMatch) return false;
 

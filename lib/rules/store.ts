@@ -6,7 +6,7 @@ import { throwSaveError } from "@/lib/storage/errors";
 import { getTimestamp, saveWithResult, type StoreServices } from "@/lib/storage/store-services";
 import { UserError } from "@/lib/user-error";
 
-import { isPlacedFirst } from "./placement";
+import { shouldInsertFirst } from "./default-priority";
 import {
   applyRuleOrder,
   assignPriorities,
@@ -29,8 +29,8 @@ function checkCapacity(rules: Rule[]): void {
 }
 
 const omitRule = (rules: Rule[], id: string) => rules.filter((rule) => rule.id !== id);
-const placeRule = (rules: Rule[], rule: Rule) =>
-  insertRule(rules, rule, isPlacedFirst(rule) ? 0 : Infinity);
+const insertAtDefaultPriority = (rules: Rule[], rule: Rule) =>
+  insertRule(rules, rule, shouldInsertFirst(rule) ? 0 : Infinity);
 
 export function createRulesStore({ database, clock, ids }: StoreServices, initialRules: Rule[]) {
   let storedRules = initialRules;
@@ -65,7 +65,7 @@ export function createRulesStore({ database, clock, ids }: StoreServices, initia
       const rule = createRule(await parseDefinition(definition), ids, getTimestamp(clock));
       return saveRule((rules) => {
         checkCapacity(rules);
-        const nextRules = placeRule(rules, rule);
+        const nextRules = insertAtDefaultPriority(rules, rule);
         return [nextRules, getRule(nextRules, rule.id)];
       });
     },
@@ -78,7 +78,7 @@ export function createRulesStore({ database, clock, ids }: StoreServices, initia
         const nextRules =
           rule.direction === current.direction
             ? rules.map((other) => (other === current ? rule : other))
-            : placeRule(omitRule(rules, id), rule);
+            : insertAtDefaultPriority(omitRule(rules, id), rule);
         return [nextRules, getRule(nextRules, id)];
       });
     },

@@ -45,7 +45,7 @@ export interface Rule extends RuleDefinition {
 export interface RulesState {
   /** Both directions, each in priority order. */
   rules: Rule[];
-  /** Adds an enabled rule: first if the user expects it to win (`isPlacedFirst`), otherwise last. */
+  /** Adds an enabled rule: first if the user expects it to win (`shouldInsertFirst`), otherwise last. */
   addRule(definition: RuleDefinition): Promise<Rule>;
   updateRule(id: string, definition: RuleDefinition): Promise<Rule>;
   setRulesEnabled(ids: string[], enabled: boolean): Promise<void>;

@@ -45,7 +45,7 @@ function addHits(entry: SpamEntry, { count, lastHitAt }: NewHits): SpamEntry {
 export function createSpamRepository(context: StorageContext) {
   const document = createDocument(context, SPAM_DOCUMENT);
   /** The list with all of its hits. Null until a screen needs it. */
-  let loaded: { entries: SpamEntry[]; hitsKeys: Set<string> } | null = null;
+  let cachedList: { entries: SpamEntry[]; hitsKeys: Set<string> } | null = null;
 
   const index = createLazyValue(async () => {
     const storedPatterns = (await context.values.readValue(INDEX_KEY))?.data;
@@ -56,13 +56,13 @@ export function createSpamRepository(context: StorageContext) {
     return new Set(patterns);
   });
 
-  function setLoaded(entries: SpamEntry[], hitsKeys: Iterable<string>): void {
-    loaded = { entries, hitsKeys: new Set(hitsKeys) };
+  function setCachedList(entries: SpamEntry[], hitsKeys: Iterable<string>): void {
+    cachedList = { entries, hitsKeys: new Set(hitsKeys) };
     context.publish({ type: "spamEntriesChanged", entries });
   }
 
   async function loadEntries(isValid = SPAM_DOCUMENT.isWellFormed): Promise<SpamEntry[]> {
-    if (loaded) return loaded.entries;
+    if (cachedList) return cachedList.entries;
 
     await index.getValue();
     const storedEntries = await document.loadValidated(isValid);
@@ -75,20 +75,20 @@ export function createSpamRepository(context: StorageContext) {
       return hits ? addHits(entry, hits) : entry;
     });
     index.setValue(new Set(listPatterns(entries)));
-    setLoaded(entries, newHits.keys());
+    setCachedList(entries, newHits.keys());
     return entries;
   }
 
   /** `entries` derive from `loadEntries` and so include the new hits, whose keys are deleted. */
   function stageEntries(entries: SpamEntry[]): Change {
     const change = document.stageValue(entries);
-    const deletions = Array.from(loaded?.hitsKeys ?? [], (key): Write => [key, null]);
+    const deletions = Array.from(cachedList?.hitsKeys ?? [], (key): Write => [key, null]);
     return {
       writes: [...change.writes, ...deletions],
       onCommit() {
         change.onCommit();
         index.setValue(new Set(listPatterns(entries)));
-        setLoaded(entries, []);
+        setCachedList(entries, []);
       },
     };
   }
@@ -101,11 +101,11 @@ export function createSpamRepository(context: StorageContext) {
     return {
       writes: [[key, { count: (earlierHits?.count ?? 0) + 1, lastHitAt }]],
       onCommit() {
-        if (!loaded) return;
-        const entries = loaded.entries.map((entry) =>
+        if (!cachedList) return;
+        const entries = cachedList.entries.map((entry) =>
           entry.normalized === pattern ? addHits(entry, { count: 1, lastHitAt }) : entry,
         );
-        setLoaded(entries, [...loaded.hitsKeys, key]);
+        setCachedList(entries, [...cachedList.hitsKeys, key]);
       },
     };
   }

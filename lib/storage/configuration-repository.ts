@@ -21,7 +21,7 @@ export function createConfigurationRepository(
     rules: createDocument(context, RULES_DOCUMENT),
   };
 
-  async function load(): Promise<Configuration> {
+  async function loadConfiguration(): Promise<Configuration> {
     const [settings, license, rules] = await Promise.all([
       documents.settings.load(),
       documents.license.load(),
@@ -43,8 +43,11 @@ export function createConfigurationRepository(
   }
 
   /** Commits `update` and `otherChanges` in one transaction. */
-  async function save(update: Partial<Configuration>, otherChanges: Change[] = []): Promise<void> {
-    const current = await load();
+  async function saveConfiguration(
+    update: Partial<Configuration>,
+    otherChanges: Change[] = [],
+  ): Promise<void> {
+    const current = await loadConfiguration();
     const next = { ...current, ...update };
     const changes = stageDifferences(current, next);
     if (changes.length === 0) return commitChanges(context.values, otherChanges);
@@ -62,13 +65,13 @@ export function createConfigurationRepository(
   }
 
   return {
-    load,
-    save,
+    loadConfiguration,
+    saveConfiguration,
     repairCopies,
-    repairMirror: async () => writeRuleMirror(buildRuleMirror(await load())),
+    repairMirror: async () => writeRuleMirror(buildRuleMirror(await loadConfiguration())),
 
     async loadValidated(validators: DocumentValidators): Promise<Configuration> {
-      await load();
+      await loadConfiguration();
       return {
         settings: await documents.settings.loadValidated(validators.settings),
         license: await documents.license.loadValidated(validators.license),

@@ -40,7 +40,7 @@ export function createDatabase(options: DatabaseOptions): Database {
 
   const enqueue = createWriteQueue();
   const settingsDefinition = defineSettingsDocument(clock, getDefaultRegion);
-  const configuration = createConfigurationRepository(context, settingsDefinition, writeRuleMirror);
+  const repository = createConfigurationRepository(context, settingsDefinition, writeRuleMirror);
   const spam = createSpamRepository(context);
   const queuedEvents = new Set<CallEvent>();
 
@@ -66,7 +66,7 @@ export function createDatabase(options: DatabaseOptions): Database {
   }
 
   async function purgeExpiredHistory(): Promise<void> {
-    const { settings } = await configuration.load();
+    const { settings } = await repository.loadConfiguration();
     await purgeHistory(context, settings.retentionDays, clock.getEpochMs());
   }
 
@@ -79,15 +79,15 @@ export function createDatabase(options: DatabaseOptions): Database {
   }
 
   const repairSteps = [
-    configuration.repairMirror,
-    configuration.repairCopies,
+    repository.repairMirror,
+    repository.repairCopies,
     spam.repairCopy,
     values.sweepTombstones,
     notices.saveActiveNotices,
   ];
 
   return {
-    loadConfiguration: configuration.load,
+    loadConfiguration: repository.loadConfiguration,
     findSpamPattern: spam.findPattern,
 
     async getNumberActivity(number) {
@@ -110,26 +110,31 @@ export function createDatabase(options: DatabaseOptions): Database {
 
     updateSettings: (update) =>
       enqueueWithEviction(async () => {
-        const { settings } = await configuration.load();
-        await configuration.save({ settings: applySettingsUpdate(settings, update) });
+        const { settings } = await repository.loadConfiguration();
+        await repository.saveConfiguration({
+          settings: applySettingsUpdate(settings, update),
+        });
         if (update.retentionDays !== undefined) await purgeExpiredHistory().catch(ignoreError);
       }),
 
-    updateLicense: (license) => enqueueWithEviction(() => configuration.save({ license })),
+    updateLicense: (license) =>
+      enqueueWithEviction(() => repository.saveConfiguration({ license })),
 
     updateRules: (update) =>
       enqueueWithEviction(async () => {
-        await configuration.save({ rules: update((await configuration.load()).rules) });
+        await repository.saveConfiguration({
+          rules: update((await repository.loadConfiguration()).rules),
+        });
       }),
 
     updateLists: (update) =>
       enqueueWithEviction(async () => {
-        const { rules } = await configuration.load();
+        const { rules } = await repository.loadConfiguration();
         const spamEntries = await spam.loadEntries();
         const next = update({ rules, spamEntries });
         const changes =
           next.spamEntries === spamEntries ? [] : [spam.stageEntries(next.spamEntries)];
-        await configuration.save({ rules: next.rules }, changes);
+        await repository.saveConfiguration({ rules: next.rules }, changes);
         await spam.repairCopy().catch(ignoreError);
       }),
 
@@ -137,12 +142,11 @@ export function createDatabase(options: DatabaseOptions): Database {
     // Loading the index restores a lost spam list together with the other documents.
     runStartupMaintenance: () => runSteps([...repairSteps, spam.loadIndex, purgeExpiredHistory]),
 
-    loadValidatedConfiguration: (validators) =>
-      enqueue(() => configuration.loadValidated(validators)),
+    loadValidatedConfiguration: (validators) => enqueue(() => repository.loadValidated(validators)),
     loadSpamEntries: (isValid) => enqueue(() => spam.loadEntries(isValid)),
     quarantineCorruptData: (validators) =>
       enqueueWithEviction(async () => {
-        await configuration.quarantineIfCorrupt(validators);
+        await repository.quarantineIfCorrupt(validators);
         await spam.quarantineIfCorrupt(validators.spamEntries);
       }),
 

@@ -12,7 +12,7 @@ import type { SpamEntry } from "@/lib/spam/types";
 import type { DocumentValidators, Validator } from "./types";
 
 const dateSchema = z.string().refine((text) => !Number.isNaN(Date.parse(text)));
-const nullableText = z.string().nullable();
+const nullableTextSchema = z.string().nullable();
 
 const ruleSchema = ruleFieldsSchema.extend({
   id: z.string(),
@@ -20,7 +20,7 @@ const ruleSchema = ruleFieldsSchema.extend({
   priority: z.int(),
   createdAt: dateSchema,
   updatedAt: dateSchema,
-  sourcePackId: nullableText,
+  sourcePackId: nullableTextSchema,
   dependentPackIds: z.array(z.string()).optional(),
   needsReview: z.boolean(),
 });
@@ -41,7 +41,7 @@ const settingsSchema = z.object({
 }) satisfies z.ZodType<Settings>;
 
 const licenseSchema = z.object({
-  unlockToken: nullableText,
+  unlockToken: nullableTextSchema,
   unlockedAt: dateSchema.nullable(),
 }) satisfies z.ZodType<License>;
 
@@ -50,11 +50,11 @@ const spamEntrySchema = z.object({
   pattern: z.string(),
   normalized: z.string(),
   isRange: z.boolean(),
-  note: nullableText,
+  note: nullableTextSchema,
   hits: z.number(),
   lastHitAt: dateSchema.nullable(),
   createdAt: dateSchema,
-  sourcePackId: nullableText,
+  sourcePackId: nullableTextSchema,
   dependentPackIds: z.array(z.string()).optional(),
 }) satisfies z.ZodType<SpamEntry>;
 
@@ -64,9 +64,9 @@ const labelsSchema = z.array(z.object({ label: z.string() }));
 const eventSchema = z.object({
   id: z.string(),
   direction: z.enum(["incoming", "outgoing"]),
-  number: nullableText,
-  contactName: nullableText,
-  simName: nullableText,
+  number: nullableTextSchema,
+  contactName: nullableTextSchema,
+  simName: nullableTextSchema,
   at: dateSchema,
   outcome: z.enum(CALL_OUTCOMES),
   ruleName: z.string(),
@@ -76,7 +76,7 @@ const eventSchema = z.object({
     ),
   }),
   notes: z.array(z.enum(CALL_NOTES)),
-  dialedNumber: nullableText,
+  dialedNumber: nullableTextSchema,
   environment: z.object({}),
 } satisfies Partial<Record<keyof CallEvent, z.ZodType>>);
 

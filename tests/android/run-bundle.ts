@@ -28,11 +28,11 @@ export function runBundle(
   context.__d = (factory, ...definition) => {
     const modulePath = remainingPaths.shift();
     assert(modulePath, "The bundle defines more modules than its source map lists");
-    const observedFactory = (...args) => {
+    const runObservedFactory = (...args) => {
       onEvaluate(modulePath);
       factory(...args);
     };
-    defineModule(observedFactory, ...definition);
+    defineModule(runObservedFactory, ...definition);
   };
   vm.runInContext(script.slice(firstModuleOffset), context);
   assert.deepEqual(remainingPaths, [], "The source map lists modules that the bundle lacks");

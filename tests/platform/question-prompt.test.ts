@@ -1,5 +1,3 @@
-import { nativeModule } from "./native-call-control";
-
 import { dismissStaleQuestions, questionPrompt } from "@/lib/platform/question-prompt";
 
 import {
@@ -9,6 +7,7 @@ import {
   setNotificationChannelAsync,
   system,
 } from "./fake-expo-notifications";
+import { nativeModule } from "./native-call-control";
 
 jest.mock("expo-notifications", () => require("./fake-expo-notifications"));
 
@@ -29,7 +28,7 @@ async function pressButton(prompt, buttonTitle) {
   await flushPromises();
 }
 
-function presentLeftover(identifier) {
+function presentStaleNotification(identifier) {
   system.presented.set(identifier, { identifier, content: {} });
 }
 
@@ -95,7 +94,7 @@ describe("askQuestion", () => {
   });
 
   it("removes the prompt of a killed process", async () => {
-    presentLeftover("question-old");
+    presentStaleNotification("question-old");
 
     await showPrompt();
 
@@ -125,8 +124,8 @@ describe("dismissQuestion", () => {
 describe("dismissStaleQuestions", () => {
   it("keeps an open question and other notifications", async () => {
     await showPrompt();
-    presentLeftover("trial-ended");
-    presentLeftover("question-old");
+    presentStaleNotification("trial-ended");
+    presentStaleNotification("question-old");
 
     await dismissStaleQuestions();
 

@@ -1,10 +1,10 @@
 import { screen, within } from "@testing-library/react-native";
 
 import { buildPermissions } from "@/dev/fakes/device-state";
+import { pressButton } from "@/tests/screens/support/app-commands";
+import { openConditionPicker } from "@/tests/screens/support/editor-commands";
+import { renderWithRules } from "@/tests/screens/support/render-with-rules";
 import { buildCondition, buildRule } from "@/tests/support/builders";
-
-import { openConditionPicker, pressButton } from "./editor-driver";
-import { renderWithRules } from "./rules-support";
 
 const ERROR_MESSAGE = "Something went wrong. Please try again.";
 const CALENDAR_RULE = buildRule({ id: "calendar", conditions: [buildCondition("calendarBusy")] });

@@ -2,9 +2,8 @@ import { screen } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 
 import { buildPermissions } from "@/dev/fakes/device-state";
-
-import { openConditionPicker } from "./editor-driver";
-import { renderApp } from "./render-app";
+import { openConditionPicker } from "@/tests/screens/support/editor-commands";
+import { renderApp } from "@/tests/screens/support/render-app";
 
 function isInsideScrollView(element) {
   if (element === null || element.type === "Modal") return false;

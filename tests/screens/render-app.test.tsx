@@ -1,8 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
 import { loadSampleData } from "@/dev/sample-data";
-
-import { renderApp } from "./render-app";
+import { renderApp } from "@/tests/screens/support/render-app";
 
 it("starts the app at a route with sample data", async () => {
   await renderApp({ route: "/history", seed: loadSampleData });

@@ -3,12 +3,16 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { MAX_RULE_COUNT, SNACKBAR_TIMEOUT_MS } from "@/constants/limits";
 import { buildPermissions } from "@/dev/fakes/device-state";
+import { failWrites, returnToApp } from "@/tests/screens/support/app-commands";
+import {
+  advanceTime,
+  listStoredRules,
+  pressAndWait,
+  pressButton,
+} from "@/tests/screens/support/app-commands";
+import { renderApp } from "@/tests/screens/support/render-app";
+import { renderWithRules } from "@/tests/screens/support/render-with-rules";
 import { buildAction, buildCondition, buildRule } from "@/tests/support/builders";
-
-import { failWrites, returnToApp } from "./app-commands";
-import { advanceTime, pressButton, pressAndWait } from "./editor-driver";
-import { renderApp } from "./render-app";
-import { listStoredRules, renderWithRules } from "./rules-support";
 
 const SPAM_RULE = buildRule();
 const HIDDEN_RULE = buildRule({

@@ -13,7 +13,7 @@ export const CLIENT_A = {
   groupIds: ["work"],
 };
 export const CLIENT_A_NUMBER = "+31612345678";
-export const STRANGER_NUMBER = "+31205550142";
+export const UNKNOWN_NUMBER = "+31205550142";
 
 /** Runs each test of the file on fake timers that start on a Monday at 10:00. */
 export function installFakeTimers() {
@@ -62,8 +62,9 @@ export async function setUpPhone({
   return {
     phone,
     stores,
-    dial: (number, options = {}) => runUntilSettled(phone.placeCall({ number, ...options })),
-    receive: (number, options = {}) => runUntilSettled(phone.receiveCall({ number, ...options })),
+    placeCall: (number, options = {}) => runUntilSettled(phone.placeCall({ number, ...options })),
+    receiveCall: (number, options = {}) =>
+      runUntilSettled(phone.receiveCall({ number, ...options })),
     /** Newest first. */
     listEvents: async () =>
       (await phone.services.database.readHistoryPage(null, 1_000, () => true)).events,

@@ -8,7 +8,7 @@ interface UnlistedChoiceRowProps {
   onRemove: () => void;
 }
 
-/** A selected target that the phone no longer has. Unticking removes it. */
+/** A selected target that the phone no longer has. Unchecking removes it. */
 export function UnlistedChoiceRow({ name, reason, onRemove }: UnlistedChoiceRowProps) {
   return (
     <SelectableRow

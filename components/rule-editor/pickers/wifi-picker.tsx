@@ -39,7 +39,7 @@ function LocationBanner({ cause }: { cause: UnavailableCause }) {
 export function WifiPicker({ condition, onChange }: PickerProps<"wifiConnected">) {
   const ssidReading = useConnectedSsid().data;
   const rules = useRulesStore((state) => state.rules);
-  const [tickedSsids, setTickedSsids] = useState(condition.params.ssids);
+  const [checkedSsids, setCheckedSsids] = useState(condition.params.ssids);
   const [typedText, setTypedText] = useState("");
 
   const connectedSsid = getValueOrDefault(ssidReading, null);
@@ -47,12 +47,12 @@ export function WifiPicker({ condition, onChange }: PickerProps<"wifiConnected">
     .flatMap(({ conditions }) => conditions)
     .flatMap((other) => (other.type === "wifiConnected" ? other.params.ssids : []));
   const listedSsids = [
-    ...new Set([...(connectedSsid ? [connectedSsid] : []), ...ssidsInRules, ...tickedSsids]),
+    ...new Set([...(connectedSsid ? [connectedSsid] : []), ...ssidsInRules, ...checkedSsids]),
   ];
 
-  // A name that is still in the field counts as chosen, so that "Done" does not lose it.
+  // A name that is still in the field counts as selected, so that "Done" does not lose it.
   function updateSelection(ssids: string[], text: string) {
-    setTickedSsids(ssids);
+    setCheckedSsids(ssids);
     setTypedText(text);
     const allSsids = [...new Set([...ssids, text.trim()])].filter(Boolean);
     onChange({ ...condition, params: { ssids: allSsids } });
@@ -70,8 +70,8 @@ export function WifiPicker({ condition, onChange }: PickerProps<"wifiConnected">
               role="checkbox"
               title={ssid}
               subtitle={ssid === connectedSsid ? "Connected now" : undefined}
-              selected={tickedSsids.includes(ssid)}
-              onPress={() => updateSelection(toggleItem(tickedSsids, ssid), typedText)}
+              selected={checkedSsids.includes(ssid)}
+              onPress={() => updateSelection(toggleItem(checkedSsids, ssid), typedText)}
             />
           ))}
         </GroupedCard>
@@ -87,7 +87,7 @@ export function WifiPicker({ condition, onChange }: PickerProps<"wifiConnected">
             <IconButton icon="add" label="Add network" onPress={addTypedSsid} />
           )
         }
-        onChangeText={(text) => updateSelection(tickedSsids, text)}
+        onChangeText={(text) => updateSelection(checkedSsids, text)}
         onSubmitEditing={addTypedSsid}
       />
     </>

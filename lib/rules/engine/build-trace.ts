@@ -59,7 +59,7 @@ function traceRule(evaluation: RuleEvaluation, decision: Decision): RuleTrace {
   };
 }
 
-/** Most telling first: the rules that acted, those that matched, those with an unavailable value. */
+/** Most relevant first: the rules that acted, those that matched, those with an unavailable value. */
 function rankEvaluations({ evaluations, rule: decidingRule, appliedActions }: Decision) {
   const matches = evaluations.filter(({ isMatch }) => isMatch);
   const others = evaluations.filter(({ isMatch }) => !isMatch);

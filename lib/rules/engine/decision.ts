@@ -39,15 +39,15 @@ export const UNCHANGED_DECISION: Decision = {
 
 function selectOutcome(resolution: Resolution, simChange: RuleAction | undefined) {
   const { stop, silence, hide, allow } = resolution;
-  const select = (outcome: CallOutcome, sources: (RuleAction | undefined)[]) => ({
+  const createSelection = (outcome: CallOutcome, sources: (RuleAction | undefined)[]) => ({
     outcome,
     decidingRules: sources.map((source) => source?.rule),
   });
 
-  if (stop) return select(stop.action.type === "block" ? "blocked" : "rejected", [stop]);
-  if (silence) return select("silenced", [silence]);
-  if (hide || simChange) return select("modified", [hide, simChange]);
-  return select("allowed", [allow]);
+  if (stop) return createSelection(stop.action.type === "block" ? "blocked" : "rejected", [stop]);
+  if (silence) return createSelection("silenced", [silence]);
+  if (hide || simChange) return createSelection("modified", [hide, simChange]);
+  return createSelection("allowed", [allow]);
 }
 
 async function isSimActive(subscriptionId: number, { facts }: CallContext): Promise<boolean> {

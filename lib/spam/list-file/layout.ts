@@ -54,7 +54,7 @@ function findFirstDataIndex(rows: Row[], getScore: CellScorer): number {
   return isBelowHeader ? numericIndex + offset : numericIndex;
 }
 
-/** Spreads the sample over the list, since a sorted list starts with its odd rows. */
+/** Spreads the sample over the list, since a sorted list starts with its outliers. */
 function sampleColumns(rows: Row[]): string[][] {
   const candidates = rows.filter((row) => !isComment(row.text));
   const lastRowLength = Math.min(candidates.at(-1)?.cells.length ?? 1, MAX_COLUMN_COUNT);

@@ -1,7 +1,7 @@
 import type { PhoneNumber } from "libphonenumber-js/core";
 
 import { isDateText } from "@/lib/phone/date-text";
-import { getDialingPlan, parseNumber } from "@/lib/phone/library";
+import { getDialingPlan, parseNumber } from "@/lib/phone/libphonenumber";
 import { isNormalizedShortCode } from "@/lib/phone/normalize";
 import { parsePattern } from "@/lib/phone/pattern";
 import { getCallingCode, type RegionCode } from "@/lib/phone/region";
@@ -19,7 +19,7 @@ const INNER_WILDCARD = /[*#?].*\d/;
 /** Digits alone may also be an id, a count or a timestamp. */
 export const BARE_INTEGER = /^[1-9]\d*$/;
 /** Up to this length, digits that start like a calling code are usually an area code. */
-const MAX_NATIONAL_LOOKALIKE_LENGTH = 10;
+const MAX_AMBIGUOUS_NATIONAL_LENGTH = 10;
 
 function rejectCell(reason: string): CellReading {
   return { isValid: false, reason };
@@ -41,7 +41,7 @@ function listCandidates(digits: string, homeRegion: RegionCode): string[] {
   const canStartWithZero = trunkPrefix === "0" || nationalNumberPattern.test(`0${digits}`);
   const nationalForms = canStartWithZero ? [digits, `0${digits}`] : [digits];
 
-  if (digits.length <= MAX_NATIONAL_LOOKALIKE_LENGTH) {
+  if (digits.length <= MAX_AMBIGUOUS_NATIONAL_LENGTH) {
     // A spoofed home number is unassigned, and must not turn into a foreign one that is.
     return nationalNumberPattern.test(digits) ? nationalForms : [...nationalForms, `+${digits}`];
   }

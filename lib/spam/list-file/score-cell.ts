@@ -1,6 +1,6 @@
 import type { PhoneNumber } from "libphonenumber-js/core";
 
-import { getDialingPlan, parseNumber } from "@/lib/phone/library";
+import { getDialingPlan, parseNumber } from "@/lib/phone/libphonenumber";
 import { isNormalizedShortCode } from "@/lib/phone/normalize";
 import { hasCallingCode, type RegionCode } from "@/lib/phone/region";
 import { splitCellText } from "@/lib/spam/list-file/cell-text";

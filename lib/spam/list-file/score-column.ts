@@ -2,7 +2,7 @@ import { isNumericCell } from "@/lib/spam/list-file/cell-text";
 import { BARE_INTEGER } from "@/lib/spam/list-file/read-cell";
 import { CELL_SCORES, sumScores, type CellScorer } from "@/lib/spam/list-file/score-cell";
 
-// The content decides. A title only settles what digits alone cannot.
+// The cells determine the score. A title only disambiguates columns of bare digits.
 const PHONE_TITLE =
   /phone|tel[eé]f|rufnummer|телефон|caller|pattern|^(?:tel|mobil|(?:from|number|nummer|n[uú]m[eé]ro)$)/i;
 const NON_PHONE_TITLE = /\b(?:id|count|zip|amount|date|time|timestamp|account)\b/i;
@@ -39,6 +39,6 @@ export function scoreColumn(cells: string[], title: string, getScore: CellScorer
 
   const isFormatted = cells.some((cell) => getScore(cell) > CELL_SCORES.valid);
   if (isNonPhoneTitle(title) && !isFormatted) return 0;
-  // Ids count up, and so does a block of numbers, which wins only where nothing else does.
+  // Ids and number blocks are both sequential, so a sequence gets a reduced score, not zero.
   return isSequence(cells) ? score * SEQUENCE_FACTOR : score;
 }

@@ -1,7 +1,8 @@
 import { screen } from "expo-router/testing-library";
 
-import { pressControl, returnToApp } from "../app-commands";
-import { renderApp } from "../render-app";
+import { returnToApp } from "@/tests/screens/support/app-commands";
+import { pressControl } from "@/tests/screens/support/app-commands";
+import { renderApp } from "@/tests/screens/support/render-app";
 
 it("offers a copied national number with the home country code", async () => {
   const phone = await renderApp({ device: { region: "NL" } });

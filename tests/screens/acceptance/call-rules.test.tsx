@@ -2,18 +2,15 @@ import { act, screen } from "expo-router/testing-library";
 
 import { QUESTION_TIMEOUT_MS } from "@/constants/limits";
 import { setSimEnabled } from "@/dev/fakes/device-state";
-
 import {
-  addAction,
-  addCondition,
-  addSimAction,
   advanceTime,
   enterText,
-  pressButton,
   pressAndWait,
+  pressButton,
   toggleCheckbox,
-} from "../editor-driver";
-import { renderApp } from "../render-app";
+} from "@/tests/screens/support/app-commands";
+import { addAction, addCondition, addSimAction } from "@/tests/screens/support/editor-commands";
+import { renderApp } from "@/tests/screens/support/render-app";
 
 const CLIENT_A_NUMBER = "+31612345678";
 const DENTIST_NUMBER = "+31205550188";
@@ -48,7 +45,7 @@ it.each(["Incoming", "Outgoing"])(
 );
 
 describe("a rule that hides the number from one contact", () => {
-  async function buildRule() {
+  async function createHideRule() {
     const phone = await openNewOutgoingRule();
     await enterText("Name", "Private for clients");
     await addCondition("Contact", () => toggleCheckbox("Client A"));
@@ -57,7 +54,7 @@ describe("a rule that hides the number from one contact", () => {
   }
 
   it("dials that contact with #31# and logs the call as modified by the rule", async () => {
-    const phone = await buildRule();
+    const phone = await createHideRule();
 
     const call = await act(() => phone.placeCall({ number: CLIENT_A_NUMBER }));
     await openHistory();
@@ -67,7 +64,7 @@ describe("a rule that hides the number from one contact", () => {
   });
 
   it("dials another contact unchanged and logs no rule", async () => {
-    const phone = await buildRule();
+    const phone = await createHideRule();
 
     const call = await act(() => phone.placeCall({ number: DENTIST_NUMBER }));
     await openHistory();
@@ -92,7 +89,7 @@ it("rejects a caller without a number and lists the call as Hidden", async () =>
 });
 
 describe("a rule that links a group to SIM 2", () => {
-  async function buildRule() {
+  async function createSimRule() {
     const phone = await openNewOutgoingRule();
     await addCondition("Group", () => toggleCheckbox("Work"));
     await addSimAction("SIM 2");
@@ -101,7 +98,7 @@ describe("a rule that links a group to SIM 2", () => {
   }
 
   it("calls a member on SIM 2", async () => {
-    const phone = await buildRule();
+    const phone = await createSimRule();
 
     const call = await act(() => phone.placeCall({ number: OFFICE_DESK_NUMBER }));
 
@@ -109,7 +106,7 @@ describe("a rule that links a group to SIM 2", () => {
   });
 
   it("uses the default SIM and logs “SIM unavailable” while SIM 2 is off", async () => {
-    const phone = await buildRule();
+    const phone = await createSimRule();
     setSimEnabled(phone.device, 2, false);
 
     const call = await act(() => phone.placeCall({ number: OFFICE_DESK_NUMBER }));

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { renderApp } from "../render-app";
+import { renderApp } from "@/tests/screens/support/render-app";
 
 it("says that rule packs are unreachable offline, and still opens the spam list", async () => {
   await renderApp({ device: { packServerMode: "unreachable" } });

@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { renderApp } from "@/tests/screens/support/render-app";
+import { addPattern, waitUntilSheetCloses } from "@/tests/screens/support/spam-commands";
 import { buildRuleDefinition } from "@/tests/support/builders";
-
-import { renderApp } from "../render-app";
-import { addPattern, waitUntilSheetCloses } from "../spam/spam-actions";
 
 it("blocks a call in a spam range, counts the hit and logs it as blocked", async () => {
   const phone = await renderApp({

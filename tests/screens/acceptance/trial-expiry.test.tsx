@@ -2,10 +2,10 @@ import { millisecondsInDay } from "date-fns/constants";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { seedRules } from "@/dev/seed-data";
+import { advanceClock } from "@/tests/screens/support/app-commands";
+import { pressControl } from "@/tests/screens/support/app-commands";
+import { renderApp } from "@/tests/screens/support/render-app";
 import { buildRuleDefinition } from "@/tests/support/builders";
-
-import { advanceClock, pressControl } from "../app-commands";
-import { renderApp } from "../render-app";
 
 const SPAM_CALL = { number: "+18005550100" };
 

@@ -3,11 +3,16 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { buildPermissions } from "@/dev/fakes/device-state";
 import { buildAllowRule } from "@/lib/history/caller";
 import type { RuleDefinition } from "@/lib/rules/types";
+import { pressButton } from "@/tests/screens/support/app-commands";
+import {
+  buildRejectRule,
+  HIDE_RULE,
+  renderWithDefinitions,
+  UNKNOWN_NUMBER,
+} from "@/tests/screens/support/history-fixtures";
+import { renderApp, type RenderAppOptions } from "@/tests/screens/support/render-app";
+import { submitNewEntry } from "@/tests/screens/support/spam-commands";
 import { buildCondition } from "@/tests/support/builders";
-
-import { renderApp, type RenderAppOptions } from "../render-app";
-import { pressButton, submitNewEntry } from "../spam/spam-actions";
-import { buildRejectRule, HIDE_RULE, renderWithRules, STRANGER } from "./history-support";
 
 describe("Call details", () => {
   async function openIncomingCall(
@@ -15,7 +20,7 @@ describe("Call details", () => {
     rules: RuleDefinition[] = [],
     options: RenderAppOptions = {},
   ) {
-    const phone = await renderWithRules("/history", rules, options);
+    const phone = await renderWithDefinitions("/history", rules, options);
     await act(() => phone.receiveCall({ number }));
     await pressButton(/^Incoming, /);
     await screen.findByText("Why");
@@ -23,7 +28,7 @@ describe("Call details", () => {
   }
 
   it("explains a condition that could not be read", async () => {
-    await openIncomingCall(STRANGER, [buildRejectRule(buildCondition("calendarBusy"))], {
+    await openIncomingCall(UNKNOWN_NUMBER, [buildRejectRule(buildCondition("calendarBusy"))], {
       device: { permissions: buildPermissions(["calendar"]) },
     });
 
@@ -31,15 +36,18 @@ describe("Call details", () => {
   });
 
   it("marks an action that an earlier rule overrode", async () => {
-    const rules = [buildAllowRule(STRANGER, "Garage"), buildRejectRule(buildCondition("anyCall"))];
+    const rules = [
+      buildAllowRule(UNKNOWN_NUMBER, "Garage"),
+      buildRejectRule(buildCondition("anyCall")),
+    ];
 
-    await openIncomingCall(STRANGER, rules);
+    await openIncomingCall(UNKNOWN_NUMBER, rules);
 
     expect(screen.getByText("Overridden")).toBeOnTheScreen();
   });
 
   it("shows what a modified call dialed, and no actions for callers", async () => {
-    const phone = await renderWithRules("/history", [HIDE_RULE]);
+    const phone = await renderWithDefinitions("/history", [HIDE_RULE]);
     await act(() => phone.placeCall({ number: "0612345678" }));
 
     await pressButton(/^Outgoing, Client A/);
@@ -49,7 +57,7 @@ describe("Call details", () => {
   });
 
   it("adds the caller to the spam list from a prefilled sheet", async () => {
-    await openIncomingCall(STRANGER);
+    await openIncomingCall(UNKNOWN_NUMBER);
 
     await pressButton("Add to spam list");
     await submitNewEntry();
@@ -58,7 +66,7 @@ describe("Call details", () => {
   });
 
   it("deletes the spam entry that covers the caller", async () => {
-    const { stores } = await openIncomingCall(STRANGER, [], {
+    const { stores } = await openIncomingCall(UNKNOWN_NUMBER, [], {
       seed: (phone) => phone.stores.spam.getState().addEntry({ pattern: "+3170*", note: "" }),
     });
 
@@ -69,7 +77,7 @@ describe("Call details", () => {
   });
 
   it("opens the allow rule of a caller who is always allowed", async () => {
-    await openIncomingCall(STRANGER, [buildAllowRule(STRANGER, "Garage")]);
+    await openIncomingCall(UNKNOWN_NUMBER, [buildAllowRule(UNKNOWN_NUMBER, "Garage")]);
 
     await pressButton(/Always allowed/);
 
@@ -77,17 +85,22 @@ describe("Call details", () => {
   });
 
   it("lets the caller ring after Always allow", async () => {
-    const phone = await openIncomingCall(STRANGER, [buildRejectRule(buildCondition("anyCall"))]);
+    const phone = await openIncomingCall(UNKNOWN_NUMBER, [
+      buildRejectRule(buildCondition("anyCall")),
+    ]);
 
     await pressButton(/Always allow this caller/);
     await screen.findByText("Always allowed");
 
-    expect((await act(() => phone.receiveCall({ number: STRANGER }))).status).toBe("rang");
+    expect((await act(() => phone.receiveCall({ number: UNKNOWN_NUMBER }))).status).toBe("rang");
   });
 
   it("moves an existing allow rule to the top instead of adding another", async () => {
-    const rules = [buildRejectRule(buildCondition("anyCall")), buildAllowRule(STRANGER, "Garage")];
-    const { stores } = await openIncomingCall(STRANGER, rules);
+    const rules = [
+      buildRejectRule(buildCondition("anyCall")),
+      buildAllowRule(UNKNOWN_NUMBER, "Garage"),
+    ];
+    const { stores } = await openIncomingCall(UNKNOWN_NUMBER, rules);
 
     await pressButton(/Always allow this caller/);
 

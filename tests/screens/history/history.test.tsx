@@ -1,11 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { CallEvent } from "@/lib/history/types";
+import { pressButton } from "@/tests/screens/support/app-commands";
+import { UNKNOWN_NUMBER } from "@/tests/screens/support/history-fixtures";
+import { renderApp, type RenderAppOptions } from "@/tests/screens/support/render-app";
 import { buildCallEvent } from "@/tests/support/builders";
-
-import { renderApp, type RenderAppOptions } from "../render-app";
-import { pressButton } from "../spam/spam-actions";
-import { STRANGER } from "./history-support";
 
 const NOW = new Date(2027, 0, 13, 15, 0);
 
@@ -43,7 +42,7 @@ describe("History", () => {
   });
 
   it("finds a number typed in national form", async () => {
-    await renderHistory([{ number: STRANGER }, { contactName: "Mum" }]);
+    await renderHistory([{ number: UNKNOWN_NUMBER }, { contactName: "Mum" }]);
     await pressButton("Search");
 
     fireEvent.changeText(screen.getByLabelText("Search names, numbers, rules"), "070 555");

@@ -1,8 +1,7 @@
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import exportFile from "@/tests/fixtures/export-v1.json";
-
-import { renderApp, type TestPhone } from "../render-app";
+import { renderApp, type TestPhone } from "@/tests/screens/support/render-app";
 
 const EXPORT_TEXT = JSON.stringify(exportFile);
 

@@ -1,23 +1,18 @@
-import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { screen, waitFor } from "expo-router/testing-library";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { downloadResource, REQUEST_TIMEOUT_MS, UNREACHABLE_MESSAGE } from "@/lib/packs/client";
 import { parsePackItems } from "@/lib/packs/pack-items";
 import { CATALOGUE_RESOURCE } from "@/lib/packs/resources";
 import quietNights from "@/server/packs/quiet-nights.json";
 import telemarketingFrance from "@/server/packs/telemarketing-france.json";
-
-import { renderApp, type TestPhone } from "../render-app";
+import { advanceTime, listStoredRules, pressButton } from "@/tests/screens/support/app-commands";
+import { renderApp, type TestPhone } from "@/tests/screens/support/render-app";
 
 const packs = [quietNights, telemarketingFrance];
-const DAY_MS = 86_400_000;
+const NOON_MS = new Date(2027, 0, 11, 12).getTime();
 
-async function pressButton(name: string) {
-  await waitFor(() => expect(screen.getByRole("button", { name })).toBeEnabled());
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
-const listRules = (phone: TestPhone) => phone.stores.rules.getState().rules;
-const importFrance = ({ stores }: TestPhone) =>
+const importFrancePack = ({ stores }: TestPhone) =>
   stores.imports.importBatch(
     parsePackItems(telemarketingFrance, "NL", new Date().toISOString()).batch,
   );
@@ -28,7 +23,7 @@ it("imports a pack's rule turned off", async () => {
   await pressButton("Import Quiet nights");
 
   expect(await screen.findByText("1 added")).toBeOnTheScreen();
-  expect(listRules(phone)).toMatchObject([{ name: "Quiet nights", enabled: false }]);
+  expect(listStoredRules(phone)).toMatchObject([{ name: "Quiet nights", enabled: false }]);
 });
 
 it("turns the rule on from the result", async () => {
@@ -38,7 +33,7 @@ it("turns the rule on from the result", async () => {
   await pressButton("Turn on 1 rule");
 
   expect(await screen.findByText("1 rule is on")).toBeOnTheScreen();
-  expect(listRules(phone)).toMatchObject([{ enabled: true }]);
+  expect(listStoredRules(phone)).toMatchObject([{ enabled: true }]);
 });
 
 it("warns before it imports numbers from the list", async () => {
@@ -49,7 +44,7 @@ it("warns before it imports numbers from the list", async () => {
 
   expect(await screen.findByText(/Dentist/)).toBeOnTheScreen();
   expect(screen.getByText(/act as soon as a spam rule is on/)).toBeOnTheScreen();
-  expect(listRules(phone)).toEqual([]);
+  expect(listStoredRules(phone)).toEqual([]);
 });
 
 it("imports the rules and numbers of a preview", async () => {
@@ -84,14 +79,14 @@ it("imports nothing when a slow download is cancelled", async () => {
 
   await pressButton("Cancel");
   releaseResponse();
-  await act(() => jest.advanceTimersByTimeAsync(1_000));
+  await advanceTime(1_000);
 
-  expect(listRules(phone)).toEqual([]);
+  expect(listStoredRules(phone)).toEqual([]);
 });
 
 it("removes a pack offline, after a confirmation", async () => {
   const device = { packServerMode: "unreachable" };
-  const phone = await renderApp({ route: "/packs", device, seed: importFrance });
+  const phone = await renderApp({ route: "/packs", device, seed: importFrancePack });
   await pressButton("Preview Telemarketing france");
 
   await pressButton("Remove pack");
@@ -99,18 +94,18 @@ it("removes a pack offline, after a confirmation", async () => {
   await pressButton("Remove");
 
   expect(await screen.findByText("Pack removed")).toBeOnTheScreen();
-  expect(listRules(phone)).toEqual([]);
+  expect(listStoredRules(phone)).toEqual([]);
 });
 
 it("shows the cached catalogue with its date once a slow server times out", async () => {
   async function seed({ services, device }: TestPhone) {
-    const clock = { getEpochMs: () => Date.now() - DAY_MS };
+    const clock = { getEpochMs: () => NOON_MS - millisecondsInDay };
     await downloadResource({ ...services, clock }, CATALOGUE_RESOURCE);
     device.setState({ packServerMode: "slow" });
   }
-  await renderApp({ route: "/packs", packs, seed });
+  await renderApp({ route: "/packs", packs, seed, device: { fixedEpochMs: NOON_MS } });
 
-  await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS));
+  await advanceTime(REQUEST_TIMEOUT_MS);
 
   expect(await screen.findByText(UNREACHABLE_MESSAGE)).toBeOnTheScreen();
   expect(screen.getByText("Saved Yesterday")).toBeOnTheScreen();

@@ -1,17 +1,16 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { buildPermissions } from "@/dev/fakes/device-state";
 import { DEV_UNLOCK_CODE } from "@/dev/keys/unlock";
 import { SLOW_PURCHASE_MS } from "@/lib/license/purchase-store";
-
-import { advanceClock, failWrites, pressControl, returnToApp } from "../app-commands";
-import { renderApp } from "../render-app";
+import { advanceClock, failWrites, returnToApp } from "@/tests/screens/support/app-commands";
+import { advanceTime, pressControl } from "@/tests/screens/support/app-commands";
+import { renderApp } from "@/tests/screens/support/render-app";
 
 const renderPurchase = (device = {}, services = {}) =>
   renderApp({ route: "/purchase", device, services });
 const getUnlockToken = (phone) => phone.stores.license.getState().license.unlockToken;
-const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function submitCode(code) {
   await pressControl("Restore with code");
@@ -74,7 +73,7 @@ describe("buying", () => {
     await renderPurchase({ purchaseDelayMs: 2 * SLOW_PURCHASE_MS });
 
     await pressControl("Buy");
-    await advanceTimers(SLOW_PURCHASE_MS);
+    await advanceTime(SLOW_PURCHASE_MS);
 
     expect(screen.getByText(/^The store is taking too long/)).toBeOnTheScreen();
   });
@@ -84,7 +83,7 @@ describe("buying", () => {
 
     await pressControl("Buy");
     await pressControl("Close");
-    await advanceTimers(2 * SLOW_PURCHASE_MS);
+    await advanceTime(2 * SLOW_PURCHASE_MS);
 
     expect(getUnlockToken(phone)).toBe(DEV_UNLOCK_CODE);
   });
@@ -92,13 +91,13 @@ describe("buying", () => {
   it("unlocks when a slow purchase succeeds after its retry failed", async () => {
     const phone = await renderPurchase({ purchaseDelayMs: 2 * SLOW_PURCHASE_MS });
     await pressControl("Buy");
-    await advanceTimers(SLOW_PURCHASE_MS);
+    await advanceTime(SLOW_PURCHASE_MS);
     phone.device.setState({ purchaseDelayMs: 0, purchaseResult: "failed" });
     await pressControl("Try again");
     await screen.findByText(/^The store isn’t available/);
 
     phone.device.setState({ purchaseResult: "success" });
-    await advanceTimers(SLOW_PURCHASE_MS);
+    await advanceTime(SLOW_PURCHASE_MS);
 
     expect(getUnlockToken(phone)).toBe(DEV_UNLOCK_CODE);
   });

@@ -6,9 +6,13 @@ import { buildPermissions, type TextFile } from "@/dev/fakes/device-state";
 import { generateFullData } from "@/dev/full-data";
 import { seedRules } from "@/dev/seed-data";
 import { buildSpamRule } from "@/lib/spam/spam-rule";
-
-import { renderApp, type RenderAppOptions, type TestPhone } from "../render-app";
-import { pressButton, typePattern, waitUntilSheetCloses } from "./spam-actions";
+import { listStoredRules, pressButton } from "@/tests/screens/support/app-commands";
+import {
+  renderApp,
+  type RenderAppOptions,
+  type TestPhone,
+} from "@/tests/screens/support/render-app";
+import { typePattern, waitUntilSheetCloses } from "@/tests/screens/support/spam-commands";
 
 async function seedEntries({ stores }: TestPhone) {
   await stores.spam.getState().addEntry({ pattern: "+31205550177", note: "Survey" });
@@ -88,15 +92,13 @@ describe("entries", () => {
 });
 
 describe("without a working spam rule", () => {
-  const listRules = ({ stores }: TestPhone) => stores.rules.getState().rules;
-
   it("adds a rule that spares contacts in one tap", async () => {
     const phone = await renderList();
 
     await pressButton("Add rule");
 
     await waitFor(() => expect(screen.queryByText("No rule blocks your spam list")).toBeNull());
-    expect(listRules(phone)).toMatchObject([
+    expect(listStoredRules(phone)).toMatchObject([
       { conditions: [{ type: "inSpamList" }, { type: "notInContacts" }] },
     ]);
   });
@@ -111,7 +113,7 @@ describe("without a working spam rule", () => {
 
     await pressButton("Turn on rule");
 
-    await waitFor(() => expect(listRules(phone)).toMatchObject([{ enabled: true }]));
+    await waitFor(() => expect(listStoredRules(phone)).toMatchObject([{ enabled: true }]));
   });
 
   it("says so when only the call screening role is missing", async () => {

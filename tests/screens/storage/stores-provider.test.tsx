@@ -7,7 +7,7 @@ import { StoresProvider } from "@/components/stores-provider";
 import { createMemoryFiles } from "@/dev/fakes/storage";
 import { useSettingsStore, useSpamStore } from "@/hooks/use-stores";
 import { ServicesProvider } from "@/lib/services/context";
-import { startTestApp } from "@/tests/unit/storage/test-device";
+import { startTestApp } from "@/tests/support/storage-device";
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 412, height: 915 },

@@ -1,8 +1,10 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 import { useState } from "react";
 import { Modal } from "react-native";
+
 import { BottomSheet, Button, Screen, Text } from "@/components/ui";
-import { renderRoutes } from "./render-routes";
+import { advanceTime } from "@/tests/screens/support/app-commands";
+import { renderRoutes } from "@/tests/screens/support/render-routes";
 
 function SheetRoute() {
   const [isVisible, setIsVisible] = useState(false);
@@ -16,14 +18,10 @@ function SheetRoute() {
   );
 }
 
-async function finishAnimations() {
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
 async function openSheet() {
   await renderRoutes({ index: SheetRoute });
   fireEvent.press(screen.getByRole("button", { name: "Open" }));
-  await finishAnimations();
+  await advanceTime();
 }
 
 describe("BottomSheet", () => {
@@ -44,7 +42,7 @@ describe("BottomSheet", () => {
     await openSheet();
 
     fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
-    await finishAnimations();
+    await advanceTime();
 
     expect(screen.queryByText("Hidden caller")).toBeNull();
   });
@@ -53,7 +51,7 @@ describe("BottomSheet", () => {
     await openSheet();
 
     fireEvent.press(screen.getByRole("button", { name: "Dismiss" }));
-    await finishAnimations();
+    await advanceTime();
 
     expect(screen.queryByText("Hidden caller")).toBeNull();
   });

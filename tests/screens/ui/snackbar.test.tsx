@@ -3,8 +3,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { Button, Screen } from "@/components/ui";
 import { useSnackbar } from "@/hooks/use-snackbar";
-
-import { renderRoutes } from "./render-routes";
+import { renderRoutes } from "@/tests/screens/support/render-routes";
 
 async function showUndoSnackbar(onAction = () => {}) {
   function ListRoute() {

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { createRef } from "react";
 import { Controller, useForm } from "react-hook-form";
+
 import { Button, TextField } from "@/components/ui";
-import { renderRoutes } from "./render-routes";
+import { renderRoutes } from "@/tests/screens/support/render-routes";
 
 function NameForm({ onSubmit }) {
   const { control, handleSubmit } = useForm({ defaultValues: { name: "" }, mode: "onBlur" });

@@ -6,8 +6,7 @@ import { parseExportFile, readExportFile } from "@/lib/backup/import-file";
 import { UserError } from "@/lib/user-error";
 import exportFile from "@/tests/fixtures/export-v1.json";
 import { createMutationArbitrary } from "@/tests/support/json-mutation";
-
-import { buildDistinctRule, readSpamEntries, startTestApp } from "../storage/test-device";
+import { buildDistinctRule, readSpamEntries, startTestApp } from "@/tests/support/storage-device";
 
 const IMPORTED_AT = "2027-02-01T12:00:00.000Z";
 const EXPORT_TEXT = JSON.stringify(exportFile, null, 2);

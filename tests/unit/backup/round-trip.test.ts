@@ -13,14 +13,13 @@ import {
   buildRule,
   buildRuleDefinition,
 } from "@/tests/support/builders";
-
 import {
   buildBatch,
   readSpamEntries,
   START_MS,
   startTestApp,
   type TestApp,
-} from "../storage/test-device";
+} from "@/tests/support/storage-device";
 
 const IMPORTED_AT = new Date(START_MS).toISOString();
 

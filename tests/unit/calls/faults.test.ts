@@ -9,7 +9,7 @@ import {
   installFakeTimers,
   runUntilSettled,
   setUpPhone,
-  STRANGER_NUMBER,
+  UNKNOWN_NUMBER,
 } from "@/tests/support/call-phone";
 
 const CONTACTS_ONLY_RULE = buildIncomingRule([buildCondition("notInContacts")], "reject");
@@ -61,9 +61,9 @@ describe("an incoming call", () => {
     ["a slow lookup", { readDelaysMs: { contacts: 4_500 } }],
     ["a slow process start", { taskStartDelayMs: 4_500 }],
   ])("rings and logs a timeout after %s", async (_, device) => {
-    const { receive, listEvents } = await setUpPhone({ rules: [CONTACTS_ONLY_RULE], device });
+    const { receiveCall, listEvents } = await setUpPhone({ rules: [CONTACTS_ONLY_RULE], device });
 
-    expect((await receive(STRANGER_NUMBER)).status).toBe("rang");
+    expect((await receiveCall(UNKNOWN_NUMBER)).status).toBe("rang");
     expect(await listEvents()).toMatchObject([
       { outcome: "allowed", ruleName: "", notes: ["timeout"] },
     ]);
@@ -71,9 +71,9 @@ describe("an incoming call", () => {
 
   it("records how long the decision took", async () => {
     const setup = { rules: [CONTACTS_ONLY_RULE], device: { readDelaysMs: { contacts: 120 } } };
-    const { receive, listEvents } = await setUpPhone(setup);
+    const { receiveCall, listEvents } = await setUpPhone(setup);
 
-    await receive(STRANGER_NUMBER);
+    await receiveCall(UNKNOWN_NUMBER);
 
     expect(await listEvents()).toMatchObject([{ decisionTimeMs: 120 }]);
   });
@@ -85,14 +85,14 @@ describe("an incoming call", () => {
 
     await fc.assert(
       fc.asyncProperty(faultsArbitrary, startDelayArbitrary, async (faults, taskStartDelayMs) => {
-        const { phone, receive, listEvents } = await setUpPhone({
+        const { phone, receiveCall, listEvents } = await setUpPhone({
           rules: [buildIncomingRule(conditions, "block")],
-          spamPatterns: [STRANGER_NUMBER],
+          spamPatterns: [UNKNOWN_NUMBER],
           device: { taskStartDelayMs },
         });
         injectFaults(phone.services, faults);
 
-        expect((await receive(STRANGER_NUMBER)).responseCount).toBe(1);
+        expect((await receiveCall(UNKNOWN_NUMBER)).responseCount).toBe(1);
         expect(await listEvents()).toHaveLength(1);
       }),
       { numRuns: 300 },
@@ -102,9 +102,9 @@ describe("an incoming call", () => {
   it("is logged whatever text its caller ID holds", async () => {
     await fc.assert(
       fc.asyncProperty(fc.string({ unit: "binary", maxLength: 300 }), async (callerId) => {
-        const { receive, listEvents } = await setUpPhone({ rules: [CONTACTS_ONLY_RULE] });
+        const { receiveCall, listEvents } = await setUpPhone({ rules: [CONTACTS_ONLY_RULE] });
 
-        await receive(callerId);
+        await receiveCall(callerId);
 
         expect((await listEvents()).map(({ notes }) => notes)).toEqual([[]]);
       }),
@@ -115,17 +115,17 @@ describe("an incoming call", () => {
 describe("an outgoing call with a hide rule", () => {
   it("is placed again hidden after a slow lookup", async () => {
     const setup = { rules: [buildHideRule()], device: { readDelaysMs: { contacts: 3_500 } } };
-    const { dial, listEvents } = await setUpPhone(setup);
+    const { placeCall, listEvents } = await setUpPhone(setup);
 
-    expect((await dial(CLIENT_A_NUMBER)).dialedNumber).toBe("#31#+31612345678");
+    expect((await placeCall(CLIENT_A_NUMBER)).dialedNumber).toBe("#31#+31612345678");
     expect(await listEvents()).toMatchObject([{ outcome: "modified", notes: ["timeout"] }]);
   });
 
   it("is placed again hidden when the lookup fails once", async () => {
-    const { phone, dial } = await setUpPhone({ rules: [buildHideRule()] });
+    const { phone, placeCall } = await setUpPhone({ rules: [buildHideRule()] });
     vi.spyOn(phone.services.contacts, "findContactsByNumber").mockImplementationOnce(FAULTS.throw);
 
-    expect(await dial(CLIENT_A_NUMBER)).toMatchObject({
+    expect(await placeCall(CLIENT_A_NUMBER)).toMatchObject({
       dialedNumber: "#31#+31612345678",
       wasPlacedAgain: true,
     });
@@ -135,17 +135,17 @@ describe("an outgoing call with a hide rule", () => {
     const setup = { rules: [buildHideRule()], device: { failingReaders: ["contacts"] } };
 
     it("is not placed, and says so", async () => {
-      const { phone, dial, listEvents } = await setUpPhone(setup);
+      const { phone, placeCall, listEvents } = await setUpPhone(setup);
 
-      await dial(CLIENT_A_NUMBER);
+      await placeCall(CLIENT_A_NUMBER);
 
       expect(phone.device.getState().unplacedCall).toMatchObject({ number: CLIENT_A_NUMBER });
       expect(await listEvents()).toMatchObject([{ notes: ["timeout", "notPlaced"] }]);
     });
 
     it("is logged as hidden when the user places it from the notification", async () => {
-      const { phone, dial, listEvents } = await setUpPhone(setup);
-      await dial(CLIENT_A_NUMBER);
+      const { phone, placeCall, listEvents } = await setUpPhone(setup);
+      await placeCall(CLIENT_A_NUMBER);
 
       await runUntilSettled(phone.placeUnplacedCall("placedHidden"));
 
@@ -157,10 +157,10 @@ describe("an outgoing call with a hide rule", () => {
   });
 
   it("dials a short code although the rules cannot be loaded", async () => {
-    const { phone, dial } = await setUpPhone({ rules: [buildHideRule()] });
+    const { phone, placeCall } = await setUpPhone({ rules: [buildHideRule()] });
     vi.spyOn(phone.services.database, "loadConfiguration").mockImplementation(FAULTS.hang);
 
-    expect((await dial("1233")).dialedNumber).toBe("1233");
+    expect((await placeCall("1233")).dialedNumber).toBe("1233");
   });
 
   it("never leaves with the number showing, and is never lost silently", async () => {
@@ -175,13 +175,13 @@ describe("an outgoing call with a hide rule", () => {
         faultsArbitrary,
         startDelayArbitrary,
         async (conditions, faults, taskStartDelayMs) => {
-          const { phone, dial } = await setUpPhone({
+          const { phone, placeCall } = await setUpPhone({
             rules: [buildHideRule(conditions)],
             device: { wifiSsid: "Office", taskStartDelayMs },
           });
           injectFaults(phone.services, faults);
 
-          const { dialedNumber, responseCount } = await dial(CLIENT_A_NUMBER);
+          const { dialedNumber, responseCount } = await placeCall(CLIENT_A_NUMBER);
 
           const isReportedAsUnplaced = phone.device.getState().unplacedCall !== null;
           expect(dialedNumber).toBe(isReportedAsUnplaced ? null : "#31#+31612345678");

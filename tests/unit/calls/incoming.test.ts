@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from "vitest";
+import { millisecondsInHour } from "date-fns/constants";
 
 import { buildPermissions } from "@/dev/fakes/device-state";
 import { buildCondition, buildRule } from "@/tests/support/builders";
@@ -8,14 +9,13 @@ import {
   CLIENT_A_NUMBER,
   installFakeTimers,
   setUpPhone,
-  STRANGER_NUMBER,
+  UNKNOWN_NUMBER,
 } from "@/tests/support/call-phone";
 
 const NOT_IN_CONTACTS = buildCondition("notInContacts");
 const SPAM_RULE = buildRule();
 const CONTACTS_ONLY_RULE = buildIncomingRule([NOT_IN_CONTACTS], "reject");
 const BLOCK_ALL_RULE = buildIncomingRule([buildCondition("anyCall")], "block");
-const HOUR_MS = 3_600_000;
 
 installFakeTimers();
 
@@ -34,17 +34,17 @@ describe("spam patterns", () => {
     "at home in %s, the entry %s and a call from %s: %s",
     async (region, pattern, from, status) => {
       const setup = { device: { region }, rules: [SPAM_RULE], spamPatterns: [pattern] };
-      const { receive } = await setUpPhone(setup);
+      const { receiveCall } = await setUpPhone(setup);
 
-      expect((await receive(from)).status).toBe(status);
+      expect((await receiveCall(from)).status).toBe(status);
     },
   );
 
   it("gives the hit to the most specific entry", async () => {
     const spamPatterns = ["+3120*", "+3120555*"];
-    const { receive, stores } = await setUpPhone({ rules: [SPAM_RULE], spamPatterns });
+    const { receiveCall, stores } = await setUpPhone({ rules: [SPAM_RULE], spamPatterns });
 
-    await receive(STRANGER_NUMBER);
+    await receiveCall(UNKNOWN_NUMBER);
 
     expect(stores.spam.getState().entries).toMatchObject([
       { normalized: "+3120555*", hits: 1 },
@@ -56,13 +56,13 @@ describe("spam patterns", () => {
     ["+902125550100", "rang"],
     ["+902125550101", "blocked"],
   ])("a range that covers a contact, with NOT in contacts: %s %s", async (number, status) => {
-    const { receive } = await setUpPhone({
+    const { receiveCall } = await setUpPhone({
       device: { contacts: [{ ...CLIENT_A, numbers: ["+902125550100"] }] },
       rules: [buildIncomingRule([buildCondition("inSpamList"), NOT_IN_CONTACTS], "block")],
       spamPatterns: ["+902*"],
     });
 
-    expect((await receive(number)).status).toBe(status);
+    expect((await receiveCall(number)).status).toBe(status);
   });
 
   it.each([
@@ -70,50 +70,50 @@ describe("spam patterns", () => {
     ["0612345678", "rejected"],
   ])("keeps Italy's leading zero, so that +3902* decides %s: %s", async (number, status) => {
     const milan = buildCondition("numberMatches", { params: { pattern: "+3902*" } });
-    const { receive } = await setUpPhone({
+    const { receiveCall } = await setUpPhone({
       device: { region: "IT", contacts: [] },
       rules: [buildIncomingRule([milan], "allow"), CONTACTS_ONLY_RULE],
     });
 
-    expect((await receive(number)).status).toBe(status);
+    expect((await receiveCall(number)).status).toBe(status);
   });
 });
 
-describe("a rule that rejects strangers", () => {
+describe("a rule that rejects unknown callers", () => {
   it("lets a contact saved in national format ring from its international number", async () => {
     const device = { region: "FR", contacts: [{ ...CLIENT_A, numbers: ["06 39 98 12 34"] }] };
-    const { receive } = await setUpPhone({ device, rules: [CONTACTS_ONLY_RULE] });
+    const { receiveCall } = await setUpPhone({ device, rules: [CONTACTS_ONLY_RULE] });
 
-    expect((await receive("+33639981234")).status).toBe("rang");
+    expect((await receiveCall("+33639981234")).status).toBe("rang");
   });
 
   it("lets every number ring without the contacts permission", async () => {
     const device = { permissions: buildPermissions(["contacts"]) };
-    const { receive } = await setUpPhone({ device, rules: [CONTACTS_ONLY_RULE] });
+    const { receiveCall } = await setUpPhone({ device, rules: [CONTACTS_ONLY_RULE] });
 
-    expect((await receive(STRANGER_NUMBER)).status).toBe("rang");
+    expect((await receiveCall(UNKNOWN_NUMBER)).status).toBe("rang");
   });
 
   it("lets a contact ring that was added after an earlier call", async () => {
     const setup = { device: { contacts: [] }, rules: [CONTACTS_ONLY_RULE] };
-    const { phone, receive } = await setUpPhone(setup);
-    await receive(CLIENT_A_NUMBER);
+    const { phone, receiveCall } = await setUpPhone(setup);
+    await receiveCall(CLIENT_A_NUMBER);
 
     phone.device.setState({ contacts: [CLIENT_A] });
 
-    expect((await receive(CLIENT_A_NUMBER)).status).toBe("rang");
+    expect((await receiveCall(CLIENT_A_NUMBER)).status).toBe("rang");
   });
 
   it.each([
     [1, "rang"],
     [2, "rejected"],
     [null, "rang"],
-  ])("limited to SIM 2, a stranger on SIM %s: %s", async (subscriptionId, status) => {
+  ])("limited to SIM 2, an unknown caller on SIM %s: %s", async (subscriptionId, status) => {
     const simIs = buildCondition("simIs", { params: { subscriptionId: 2 } });
     const rules = [buildIncomingRule([simIs, NOT_IN_CONTACTS], "reject")];
-    const { receive } = await setUpPhone({ rules });
+    const { receiveCall } = await setUpPhone({ rules });
 
-    expect((await receive(STRANGER_NUMBER, { subscriptionId })).status).toBe(status);
+    expect((await receiveCall(UNKNOWN_NUMBER, { subscriptionId })).status).toBe(status);
   });
 
   it("lets a repeat call through after 90 s, but not an instant redial", async () => {
@@ -121,13 +121,13 @@ describe("a rule that rejects strangers", () => {
       buildIncomingRule([buildCondition("repeatCaller")], "allow"),
       CONTACTS_ONLY_RULE,
     ];
-    const { receive } = await setUpPhone({ rules });
+    const { receiveCall } = await setUpPhone({ rules });
     const startMs = Date.now();
 
     const statuses = [];
     for (const offsetMs of [0, 3_000, 90_000]) {
       vi.setSystemTime(startMs + offsetMs);
-      statuses.push((await receive(STRANGER_NUMBER)).status);
+      statuses.push((await receiveCall(UNKNOWN_NUMBER)).status);
     }
 
     expect(statuses).toEqual(["rejected", "rejected", "rang"]);
@@ -135,11 +135,13 @@ describe("a rule that rejects strangers", () => {
 
   it("lets a number that the user dialed call back", async () => {
     const allowDialed = buildIncomingRule([buildCondition("recentlyDialed")], "allow");
-    const { dial, receive } = await setUpPhone({ rules: [allowDialed, CONTACTS_ONLY_RULE] });
+    const { placeCall, receiveCall } = await setUpPhone({
+      rules: [allowDialed, CONTACTS_ONLY_RULE],
+    });
 
-    await dial("020 555 0142");
+    await placeCall("020 555 0142");
 
-    expect((await receive(STRANGER_NUMBER)).status).toBe("rang");
+    expect((await receiveCall(UNKNOWN_NUMBER)).status).toBe("rang");
   });
 });
 
@@ -151,9 +153,9 @@ describe("a rule that rejects calls from the US, on a Canadian phone", () => {
   ])("decides %s, %s: %s", async (_, number, expectedStatus) => {
     const condition = buildCondition("regionIs", { params: { regionCodes: ["US"] } });
     const rules = [buildIncomingRule([condition], "reject")];
-    const { receive } = await setUpPhone({ rules, device: { region: "CA" } });
+    const { receiveCall } = await setUpPhone({ rules, device: { region: "CA" } });
 
-    expect((await receive(number)).status).toBe(expectedStatus);
+    expect((await receiveCall(number)).status).toBe(expectedStatus);
   });
 });
 
@@ -163,18 +165,18 @@ describe("caller IDs", () => {
   it.each([null, "", "-1", "-2", "anonymous", "PRIVATE NUMBER", "Unavailable"])(
     "logs %j as a rejected hidden caller",
     async (callerId) => {
-      const { receive, listEvents } = await setUpPhone({ rules });
+      const { receiveCall, listEvents } = await setUpPhone({ rules });
 
-      await receive(callerId);
+      await receiveCall(callerId);
 
       expect(await listEvents()).toMatchObject([{ number: null, outcome: "rejected" }]);
     },
   );
 
   it("logs a text caller ID as received, and not as hidden", async () => {
-    const { receive, listEvents } = await setUpPhone({ rules });
+    const { receiveCall, listEvents } = await setUpPhone({ rules });
 
-    await receive("ExampleBank");
+    await receiveCall("ExampleBank");
 
     expect(await listEvents()).toMatchObject([{ number: "ExampleBank", outcome: "allowed" }]);
   });
@@ -185,7 +187,7 @@ describe("priority", () => {
     [{ calendarId: "work", title: "Review" }, "rejected", "In a meeting"],
     [null, "allowed", "Client rings"],
   ])("with the meeting %j, a contact is %s by %s", async (meeting, outcome, ruleName) => {
-    const { receive, listEvents } = await setUpPhone({
+    const { receiveCall, listEvents } = await setUpPhone({
       device: { calendars: [{ id: "work", name: "Work", accountName: "Work" }], meeting },
       rules: [
         buildIncomingRule([buildCondition("calendarBusy")], "reject", { name: "In a meeting" }),
@@ -193,15 +195,15 @@ describe("priority", () => {
       ],
     });
 
-    await receive(CLIENT_A_NUMBER);
+    await receiveCall(CLIENT_A_NUMBER);
 
     expect(await listEvents()).toMatchObject([{ outcome, ruleName, contactName: "Client A" }]);
   });
 });
 
 describe("calls that no rule may touch", () => {
-  async function expectCallToRing({ receive, listEvents }, number, note) {
-    expect((await receive(number)).status).toBe("rang");
+  async function expectCallToRing({ receiveCall, listEvents }, number, note) {
+    expect((await receiveCall(number)).status).toBe("rang");
     expect((await listEvents())[0]).toMatchObject({ outcome: "allowed", notes: [note] });
   }
 
@@ -212,7 +214,7 @@ describe("calls that no rule may touch", () => {
   it("lets a hidden callback ring after an emergency call", async () => {
     const setup = await setUpPhone({ rules: [BLOCK_ALL_RULE] });
 
-    await setup.dial("112");
+    await setup.placeCall("112");
 
     await expectCallToRing(setup, null, "emergencyCallback");
   });
@@ -220,27 +222,33 @@ describe("calls that no rule may touch", () => {
   it("lets calls ring once the trial has ended", async () => {
     const setup = await setUpPhone({ rules: [BLOCK_ALL_RULE] });
 
-    vi.setSystemTime(Date.now() + 30 * 24 * HOUR_MS);
+    vi.setSystemTime(Date.now() + 30 * 24 * millisecondsInHour);
 
-    await expectCallToRing(setup, STRANGER_NUMBER, "trialExpired");
+    await expectCallToRing(setup, UNKNOWN_NUMBER, "trialExpired");
   });
 
   describe("during a pause of one hour", () => {
     const setUpPausedPhone = () => {
-      const pause = { from: new Date().toJSON(), until: new Date(Date.now() + HOUR_MS).toJSON() };
+      const pause = {
+        from: new Date().toJSON(),
+        until: new Date(Date.now() + millisecondsInHour).toJSON(),
+      };
       return setUpPhone({ rules: [BLOCK_ALL_RULE], settings: { pause } });
     };
 
     it("lets calls ring", async () => {
-      await expectCallToRing(await setUpPausedPhone(), STRANGER_NUMBER, "paused");
+      await expectCallToRing(await setUpPausedPhone(), UNKNOWN_NUMBER, "paused");
     });
 
-    it.each([HOUR_MS, -HOUR_MS])("resumes when the clock moves by %i ms", async (offsetMs) => {
-      const { receive } = await setUpPausedPhone();
+    it.each([millisecondsInHour, -millisecondsInHour])(
+      "resumes when the clock moves by %i ms",
+      async (offsetMs) => {
+        const { receiveCall } = await setUpPausedPhone();
 
-      vi.setSystemTime(Date.now() + offsetMs);
+        vi.setSystemTime(Date.now() + offsetMs);
 
-      expect((await receive(STRANGER_NUMBER)).status).toBe("blocked");
-    });
+        expect((await receiveCall(UNKNOWN_NUMBER)).status).toBe("blocked");
+      },
+    );
   });
 });

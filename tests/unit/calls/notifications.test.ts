@@ -6,7 +6,7 @@ import {
   buildIncomingRule,
   installFakeTimers,
   setUpPhone,
-  STRANGER_NUMBER,
+  UNKNOWN_NUMBER,
 } from "@/tests/support/call-phone";
 
 const CONTACTS_ONLY_RULE = buildIncomingRule([buildCondition("notInContacts")], "reject");
@@ -22,21 +22,21 @@ describe("notifications", () => {
     "with notifyBlockedCalls %s, a blocked call posts %j",
     async (notifyBlockedCalls, expected) => {
       const setup = { rules: [BLOCK_ALL_RULE], settings: { notifyBlockedCalls } };
-      const { phone, receive } = await setUpPhone(setup);
+      const { phone, receiveCall } = await setUpPhone(setup);
 
-      await receive(STRANGER_NUMBER);
+      await receiveCall(UNKNOWN_NUMBER);
 
       expect(phone.device.getState().notifications).toMatchObject(expected);
     },
   );
 
   it("reports a lost permission on the first call only", async () => {
-    const { phone, receive } = await setUpPhone({ rules: [CONTACTS_ONLY_RULE] });
+    const { phone, receiveCall } = await setUpPhone({ rules: [CONTACTS_ONLY_RULE] });
     const showNotification = vi.spyOn(phone.services.notifications, "showNotification");
     setPermission(phone.device, "contacts", "denied");
 
-    await receive(STRANGER_NUMBER);
-    await receive(STRANGER_NUMBER);
+    await receiveCall(UNKNOWN_NUMBER);
+    await receiveCall(UNKNOWN_NUMBER);
 
     expect(showNotification).toHaveBeenCalledExactlyOnceWith(
       expect.objectContaining({ body: "Ringrule needs contacts access. Tap to fix it." }),

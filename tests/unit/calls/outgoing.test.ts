@@ -9,7 +9,7 @@ import {
   CLIENT_A_NUMBER,
   installFakeTimers,
   setUpPhone,
-  STRANGER_NUMBER,
+  UNKNOWN_NUMBER,
 } from "@/tests/support/call-phone";
 
 const ANY_CALL = [buildCondition("anyCall")];
@@ -19,18 +19,18 @@ installFakeTimers();
 
 describe("hiding the number", () => {
   it("puts #31# before the delivered number", async () => {
-    const { dial } = await setUpPhone({ rules: [buildHideRule()] });
+    const { placeCall } = await setUpPhone({ rules: [buildHideRule()] });
 
-    expect(await dial("0612345678")).toMatchObject({
+    expect(await placeCall("0612345678")).toMatchObject({
       dialedNumber: "#31#+31612345678",
       wasPlacedAgain: false,
     });
   });
 
   it("keeps post-dial digits", async () => {
-    const { dial } = await setUpPhone({ rules: [buildHideRule()] });
+    const { placeCall } = await setUpPhone({ rules: [buildHideRule()] });
 
-    expect((await dial("0612345678,1234#")).dialedNumber).toBe("#31#+31612345678,1234#");
+    expect((await placeCall("0612345678,1234#")).dialedNumber).toBe("#31#+31612345678,1234#");
   });
 
   it.each([
@@ -50,37 +50,37 @@ describe("hiding the number", () => {
       settings: { hidePrefix },
       rules: [buildHideRule(ANY_CALL)],
     };
-    const { dial } = await setUpPhone(setup);
+    const { placeCall } = await setUpPhone(setup);
 
-    expect((await dial(number)).dialedNumber).toBe(expected);
+    expect((await placeCall(number)).dialedNumber).toBe(expected);
   });
 
   it("still hides from one client after another in the rule is deleted", async () => {
     const params = { contactIds: ["client-a", "client-b"] };
     const rules = [buildHideRule([buildCondition("contactIs", { params })])];
-    const { dial } = await setUpPhone({ rules });
+    const { placeCall } = await setUpPhone({ rules });
 
-    expect((await dial(CLIENT_A_NUMBER)).dialedNumber).toBe("#31#+31612345678");
+    expect((await placeCall(CLIENT_A_NUMBER)).dialedNumber).toBe("#31#+31612345678");
   });
 
   it("keeps hiding while incoming rules are paused", async () => {
     const pause = { from: new Date().toJSON(), until: new Date(Date.now() + 60_000).toJSON() };
-    const { dial } = await setUpPhone({ rules: [buildHideRule()], settings: { pause } });
+    const { placeCall } = await setUpPhone({ rules: [buildHideRule()], settings: { pause } });
 
-    expect((await dial(CLIENT_A_NUMBER)).dialedNumber).toBe("#31#+31612345678");
+    expect((await placeCall(CLIENT_A_NUMBER)).dialedNumber).toBe("#31#+31612345678");
   });
 
   it("does not log a timeout when a phone without a default SIM places the call again", async () => {
     const setup = { rules: [buildHideRule()], device: { defaultSubscriptionId: null } };
-    const { dial, listEvents } = await setUpPhone(setup);
+    const { placeCall, listEvents } = await setUpPhone(setup);
 
-    await dial(CLIENT_A_NUMBER);
+    await placeCall(CLIENT_A_NUMBER);
 
     expect(await listEvents()).toMatchObject([{ outcome: "modified", notes: [] }]);
   });
 
   it("dials exactly one prefix, whether or not the user typed one", async () => {
-    const { dial } = await setUpPhone({ rules: [buildHideRule(ANY_CALL), SIM_2_RULE] });
+    const { placeCall } = await setUpPhone({ rules: [buildHideRule(ANY_CALL), SIM_2_RULE] });
 
     await fc.assert(
       fc.asyncProperty(
@@ -88,7 +88,7 @@ describe("hiding the number", () => {
         fc.constantFrom("06", "+316", "00316"),
         fc.integer({ min: 10_000_000, max: 57_999_999 }),
         async (typedPrefix, start, digits) => {
-          const { dialedNumber } = await dial(`${typedPrefix}${start}${digits}`);
+          const { dialedNumber } = await placeCall(`${typedPrefix}${start}${digits}`);
 
           expect(dialedNumber).toBe(`#31#+316${digits}`);
         },
@@ -100,45 +100,45 @@ describe("hiding the number", () => {
 describe("choosing the SIM", () => {
   it("does not override a default SIM in slot 2 when no rule matches", async () => {
     const setup = { rules: [buildHideRule()], device: { defaultSubscriptionId: 2 } };
-    const { dial } = await setUpPhone(setup);
+    const { placeCall } = await setUpPhone(setup);
 
-    expect(await dial(STRANGER_NUMBER)).toMatchObject({
+    expect(await placeCall(UNKNOWN_NUMBER)).toMatchObject({
       subscriptionId: 2,
-      dialedNumber: STRANGER_NUMBER,
+      dialedNumber: UNKNOWN_NUMBER,
     });
   });
 
   it("logs the default SIM and “SIM unavailable” when the chosen one is off", async () => {
-    const { phone, dial, listEvents } = await setUpPhone({ rules: [SIM_2_RULE] });
+    const { phone, placeCall, listEvents } = await setUpPhone({ rules: [SIM_2_RULE] });
     setSimEnabled(phone.device, 2, false);
 
-    await dial(STRANGER_NUMBER);
+    await placeCall(UNKNOWN_NUMBER);
 
     expect(await listEvents()).toMatchObject([{ simSubscriptionId: 1, notes: ["simUnavailable"] }]);
   });
 
   it("calls back on the SIM that rang", async () => {
     const rules = [buildOutgoingRule(ANY_CALL, "chooseLastUsedSim")];
-    const { dial, receive } = await setUpPhone({ rules });
+    const { placeCall, receiveCall } = await setUpPhone({ rules });
 
-    await receive(STRANGER_NUMBER, { subscriptionId: 2 });
+    await receiveCall(UNKNOWN_NUMBER, { subscriptionId: 2 });
 
-    expect((await dial(STRANGER_NUMBER)).subscriptionId).toBe(2);
+    expect((await placeCall(UNKNOWN_NUMBER)).subscriptionId).toBe(2);
   });
 
   it("keeps a prefix that the user typed", async () => {
-    const { dial } = await setUpPhone({ rules: [SIM_2_RULE] });
+    const { placeCall } = await setUpPhone({ rules: [SIM_2_RULE] });
 
-    expect(await dial("#31#0612345678")).toMatchObject({
+    expect(await placeCall("#31#0612345678")).toMatchObject({
       dialedNumber: "#31#+31612345678",
       subscriptionId: 2,
     });
   });
 
   it("leaves the call alone when a typed prefix cannot be restored", async () => {
-    const { dial } = await setUpPhone({ rules: [SIM_2_RULE] });
+    const { placeCall } = await setUpPhone({ rules: [SIM_2_RULE] });
 
-    expect((await dial("#31#0612345")).dialedNumber).toBe("#31#0612345");
+    expect((await placeCall("#31#0612345")).dialedNumber).toBe("#31#0612345");
   });
 });
 
@@ -146,9 +146,9 @@ describe("blocking", () => {
   const rules = [buildOutgoingRule(ANY_CALL, "block", { name: "No calls" })];
 
   it("cancels the call and names the rule in a notification", async () => {
-    const { phone, dial } = await setUpPhone({ rules });
+    const { phone, placeCall } = await setUpPhone({ rules });
 
-    expect((await dial(CLIENT_A_NUMBER)).status).toBe("cancelled");
+    expect((await placeCall(CLIENT_A_NUMBER)).status).toBe("cancelled");
     expect(phone.device.getState().notifications).toMatchObject([
       { title: "Call to Client A blocked", body: "By your rule “No calls”" },
     ]);
@@ -170,9 +170,12 @@ describe("exempt numbers", () => {
         fc.constantFrom("NL", "US", "GB", "AU", "DE"),
         async (number, actionType, region) => {
           const rules = [buildOutgoingRule(ANY_CALL, actionType)];
-          const { dial } = await setUpPhone({ rules, device: { region } });
+          const { placeCall } = await setUpPhone({ rules, device: { region } });
 
-          expect(await dial(number)).toMatchObject({ dialedNumber: number, subscriptionId: 1 });
+          expect(await placeCall(number)).toMatchObject({
+            dialedNumber: number,
+            subscriptionId: 1,
+          });
         },
       ),
       { numRuns: 300 },

@@ -18,7 +18,7 @@ function buildQuestion(defaultAnswer, text = "Hide your number?") {
   return buildCondition("question", { params: { text, defaultAnswer } });
 }
 
-async function answerAfter(delayMs, phone, pendingCall, answer) {
+async function answerAfterDelay(delayMs, phone, pendingCall, answer) {
   await vi.advanceTimersByTimeAsync(delayMs);
   phone.answerQuestion(answer);
   return runUntilSettled(pendingCall);
@@ -42,7 +42,7 @@ describe("an outgoing question", () => {
   it("places the call hidden after Yes at 9 s", async () => {
     const { phone } = await setUpPhone({ rules });
 
-    const call = await answerAfter(
+    const call = await answerAfterDelay(
       9_000,
       phone,
       phone.placeCall({ number: CLIENT_A_NUMBER }),
@@ -53,21 +53,21 @@ describe("an outgoing question", () => {
   });
 
   it("places the call by the default answer when nobody answers", async () => {
-    const { dial } = await setUpPhone({ rules });
+    const { placeCall } = await setUpPhone({ rules });
 
-    expect((await dial(CLIENT_A_NUMBER)).dialedNumber).toBe(CLIENT_A_NUMBER);
+    expect((await placeCall(CLIENT_A_NUMBER)).dialedNumber).toBe(CLIENT_A_NUMBER);
   });
 
   it("keeps a typed prefix on the call that it places again", async () => {
-    const { dial } = await setUpPhone({ rules });
+    const { placeCall } = await setUpPhone({ rules });
 
-    expect((await dial("#31#0612345678")).dialedNumber).toBe("#31#+31612345678");
+    expect((await placeCall("#31#0612345678")).dialedNumber).toBe("#31#+31612345678");
   });
 
   it("removes the prompt when it times out", async () => {
-    const { phone, dial } = await setUpPhone({ rules });
+    const { phone, placeCall } = await setUpPhone({ rules });
 
-    await dial(CLIENT_A_NUMBER);
+    await placeCall(CLIENT_A_NUMBER);
 
     expect(phone.device.getState().question).toBeNull();
   });
@@ -93,20 +93,23 @@ describe("an outgoing question", () => {
     ["notifications off", { permissions: buildPermissions(["notifications"]) }],
     ["no permission to place calls", { permissions: buildPermissions(["phone"]) }],
   ])("applies the default without cancelling the call under %s", async (_, device) => {
-    const { dial } = await setUpPhone({ rules: [buildHideRule([buildQuestion(true)])], device });
+    const { placeCall } = await setUpPhone({
+      rules: [buildHideRule([buildQuestion(true)])],
+      device,
+    });
 
-    expect(await dial(CLIENT_A_NUMBER)).toMatchObject({
+    expect(await placeCall(CLIENT_A_NUMBER)).toMatchObject({
       dialedNumber: "#31#+31612345678",
       wasPlacedAgain: false,
     });
   });
 
   it("drops the pending call when the user dials another number", async () => {
-    const { phone, dial } = await setUpPhone({ rules });
+    const { phone, placeCall } = await setUpPhone({ rules });
 
     const pendingCall = phone.placeCall({ number: CLIENT_A_NUMBER });
     await vi.advanceTimersByTimeAsync(1_000);
-    await dial("1234");
+    await placeCall("1234");
 
     expect((await pendingCall).status).toBe("notPlaced");
   });
@@ -126,7 +129,7 @@ describe("an incoming question about rejecting", () => {
       const { phone, listEvents } = await setUpPhone({ rules });
 
       const pendingCall = phone.receiveCall({ number: CLIENT_A_NUMBER });
-      const call = await answerAfter(delayMs, phone, pendingCall, answer);
+      const call = await answerAfterDelay(delayMs, phone, pendingCall, answer);
 
       expect(call.status).toBe(status);
       expect(await listEvents()).toMatchObject([event]);

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { createAppStores } from "@/lib/storage/app-stores";
 import { buildCondition, buildRule } from "@/tests/support/builders";
@@ -10,16 +11,11 @@ import {
   installFakeTimers,
   runUntilSettled,
   setUpPhone,
-  STRANGER_NUMBER,
+  UNKNOWN_NUMBER,
 } from "@/tests/support/call-phone";
-import {
-  buildBatch,
-  buildDistinctRule,
-  buildPatterns,
-  DAY_MS,
-} from "@/tests/unit/storage/test-device";
+import { buildBatch, buildDistinctRule, buildPatterns } from "@/tests/support/storage-device";
 
-const SETUP = { rules: [buildRule(), buildHideRule()], spamPatterns: [STRANGER_NUMBER] };
+const SETUP = { rules: [buildRule(), buildHideRule()], spamPatterns: [UNKNOWN_NUMBER] };
 const HIDDEN_CLIENT_NUMBER = `#31#${CLIENT_A_NUMBER}`;
 
 function delayWrites({ storage }, delayMs) {
@@ -52,7 +48,7 @@ describe("calls that overlap other writes", () => {
         const rules = stores.rules.getState();
         const spam = stores.spam.getState();
         const deletedRule = await rules.deleteRule((await rules.addRule(buildDistinctRule(1))).id);
-        const receiveSpamCall = () => phone.receiveCall({ number: STRANGER_NUMBER });
+        const receiveSpamCall = () => phone.receiveCall({ number: UNKNOWN_NUMBER });
         const operations = [
           receiveSpamCall,
           receiveSpamCall,
@@ -60,7 +56,7 @@ describe("calls that overlap other writes", () => {
           () => phone.placeCall({ number: CLIENT_A_NUMBER }),
           () => rules.restoreRule(deletedRule),
           () => rules.addRule(buildDistinctRule(2)),
-          () => spam.updateEntry(spam.entries[0].id, { pattern: STRANGER_NUMBER, note: "Loans" }),
+          () => spam.updateEntry(spam.entries[0].id, { pattern: UNKNOWN_NUMBER, note: "Loans" }),
           () => stores.imports.importBatch(buildBatch({ patterns: buildPatterns(2) })),
         ];
         delayWrites(phone, 10);
@@ -78,12 +74,12 @@ describe("calls that overlap other writes", () => {
   });
 
   it("are decided in time behind an import that outlasts the deadline", async () => {
-    const { phone, stores, receive } = await setUpPhone(SETUP);
+    const { phone, stores, receiveCall } = await setUpPhone(SETUP);
     delayWrites(phone, 6_000);
 
     void stores.imports.importBatch(buildBatch({ patterns: buildPatterns(2) }));
 
-    expect((await receive(STRANGER_NUMBER)).status).toBe("blocked");
+    expect((await receiveCall(UNKNOWN_NUMBER)).status).toBe("blocked");
   });
 });
 
@@ -98,33 +94,36 @@ const STORAGE_FAULTS = {
 describe.each(Object.entries(STORAGE_FAULTS))("a new process with %s", (_, injectFault) => {
   async function setUpFaultyPhone() {
     const setup = await setUpPhone(SETUP);
-    await setup.receive(CLIENT_A_NUMBER);
+    await setup.receiveCall(CLIENT_A_NUMBER);
     await injectFault(setup.phone);
     setup.phone.restart();
     return setup;
   }
 
   it("blocks a spam call", async () => {
-    const { receive } = await setUpFaultyPhone();
+    const { receiveCall } = await setUpFaultyPhone();
 
-    expect(await receive(STRANGER_NUMBER)).toMatchObject({ status: "blocked", responseCount: 1 });
+    expect(await receiveCall(UNKNOWN_NUMBER)).toMatchObject({
+      status: "blocked",
+      responseCount: 1,
+    });
   });
 
   it("hides the number", async () => {
-    const { dial } = await setUpFaultyPhone();
+    const { placeCall } = await setUpFaultyPhone();
 
-    expect((await dial(CLIENT_A_NUMBER)).dialedNumber).toBe(HIDDEN_CLIENT_NUMBER);
+    expect((await placeCall(CLIENT_A_NUMBER)).dialedNumber).toBe(HIDDEN_CLIENT_NUMBER);
   });
 
   it("keeps the rules, the spam list and a notice for the next start", async () => {
-    const { phone, receive } = await setUpFaultyPhone();
-    await receive(STRANGER_NUMBER);
+    const { phone, receiveCall } = await setUpFaultyPhone();
+    await receiveCall(UNKNOWN_NUMBER);
     vi.restoreAllMocks();
-    await receive(STRANGER_NUMBER);
+    await receiveCall(UNKNOWN_NUMBER);
 
     expect(await reopenApp(phone)).toMatchObject({
       rules: SETUP.rules.map(({ id }) => ({ id })),
-      spamEntries: [{ normalized: STRANGER_NUMBER }],
+      spamEntries: [{ normalized: UNKNOWN_NUMBER }],
       noticeIds: expect.arrayContaining([expect.any(String)]),
     });
   });
@@ -140,46 +139,46 @@ describe("rules that can be neither read nor restored", () => {
   }
 
   it("let an incoming call ring", async () => {
-    const { receive } = await setUpCorruptPhone();
+    const { receiveCall } = await setUpCorruptPhone();
 
-    expect((await receive(STRANGER_NUMBER)).status).toBe("rang");
+    expect((await receiveCall(UNKNOWN_NUMBER)).status).toBe("rang");
   });
 
   it("do not let an outgoing call leave with the number showing", async () => {
-    const { dial } = await setUpCorruptPhone();
+    const { placeCall } = await setUpCorruptPhone();
 
-    expect((await dial(CLIENT_A_NUMBER)).status).toBe("notPlaced");
+    expect((await placeCall(CLIENT_A_NUMBER)).status).toBe("notPlaced");
   });
 });
 
 describe("a clock change between calls", () => {
   it("purges expired calls without the app being opened", async () => {
-    const { receive, listEvents } = await setUpPhone(SETUP);
-    await receive(STRANGER_NUMBER);
-    vi.setSystemTime(Date.now() + 91 * DAY_MS);
+    const { receiveCall, listEvents } = await setUpPhone(SETUP);
+    await receiveCall(UNKNOWN_NUMBER);
+    vi.setSystemTime(Date.now() + 91 * millisecondsInDay);
 
-    await receive(CLIENT_A_NUMBER);
+    await receiveCall(CLIENT_A_NUMBER);
 
     expect(await listEvents()).toMatchObject([{ number: CLIENT_A_NUMBER }]);
   });
 
   it("does not make a call a repeat of one that is dated later", async () => {
-    const { receive } = await setUpPhone({
+    const { receiveCall } = await setUpPhone({
       rules: [buildIncomingRule([buildCondition("repeatCaller")], "reject")],
     });
-    await receive(STRANGER_NUMBER);
+    await receiveCall(UNKNOWN_NUMBER);
     vi.setSystemTime(Date.now() - 60_000);
 
-    expect((await receive(STRANGER_NUMBER)).status).toBe("rang");
+    expect((await receiveCall(UNKNOWN_NUMBER)).status).toBe("rang");
   });
 
   it("resumes the rules when a wrong date past the trial's end is corrected", async () => {
-    const { receive } = await setUpPhone(SETUP);
+    const { receiveCall } = await setUpPhone(SETUP);
     const correctMs = Date.now();
-    vi.setSystemTime(correctMs + 400 * DAY_MS);
-    await receive(STRANGER_NUMBER);
+    vi.setSystemTime(correctMs + 400 * millisecondsInDay);
+    await receiveCall(UNKNOWN_NUMBER);
     vi.setSystemTime(correctMs);
 
-    expect((await receive(STRANGER_NUMBER)).status).toBe("blocked");
+    expect((await receiveCall(UNKNOWN_NUMBER)).status).toBe("blocked");
   });
 });

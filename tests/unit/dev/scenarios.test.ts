@@ -2,7 +2,6 @@ import { spawnSync } from "node:child_process";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-
 import { describe, expect, it, onTestFinished } from "vitest";
 
 import { runScenario } from "@/dev/scenarios/run-scenario";
@@ -23,7 +22,7 @@ function buildSimpleRule(direction, conditionType, actionType) {
   });
 }
 
-function simulate(fields) {
+function simulateScenario(fields) {
   const [scenario] = parseScenarios([{ homeRegion: "NL", ...fields }]);
   return runScenario(scenario);
 }
@@ -39,12 +38,12 @@ function runCommand(fileText) {
 describe("a scenario", () => {
   it("keeps its rules in the order given", async () => {
     const rules = ["block", "allow"].map((type) => buildSimpleRule("incoming", "anyCall", type));
-    const { calls } = await simulate({ rules, calls: [INCOMING_CALL] });
+    const { calls } = await simulateScenario({ rules, calls: [INCOMING_CALL] });
     expect(calls[0].outcome).toBe("blocked");
   });
 
   it("reports its spam entries in the order given, with their hits", async () => {
-    const { spamEntries } = await simulate({
+    const { spamEntries } = await simulateScenario({
       spamPatterns: ["0900*", "06123*"],
       rules: [buildRuleDefinition()],
       calls: [INCOMING_CALL, INCOMING_CALL],
@@ -60,18 +59,18 @@ describe("a scenario", () => {
     [[false], NUMBER],
   ])("with the answers %j dials %s", async (answers, dialedNumber) => {
     const rules = [buildSimpleRule("outgoing", "question", "addHidePrefix")];
-    const { calls } = await simulate({ rules, calls: [{ ...OUTGOING_CALL, answers }] });
+    const { calls } = await simulateScenario({ rules, calls: [{ ...OUTGOING_CALL, answers }] });
     expect(calls[0].dialedNumber).toBe(dialedNumber);
   });
 
   it("applies the default answer to an incoming call", async () => {
     const rules = [buildSimpleRule("incoming", "question", "reject")];
-    const { calls } = await simulate({ rules, calls: [INCOMING_CALL] });
+    const { calls } = await simulateScenario({ rules, calls: [INCOMING_CALL] });
     expect(calls[0].outcome).toBe("rejected");
   });
 
   it("lets a call override the scenario's Wi-Fi network", async () => {
-    const { calls } = await simulate({
+    const { calls } = await simulateScenario({
       wifiSsid: "Office",
       rules: [buildSimpleRule("incoming", "wifiConnected", "silence")],
       calls: [{ ...INCOMING_CALL, wifiSsid: null }, INCOMING_CALL],
@@ -80,7 +79,7 @@ describe("a scenario", () => {
   });
 
   it("still applies its rules after the trial would have ended", async () => {
-    const { calls } = await simulate({
+    const { calls } = await simulateScenario({
       rules: [buildSimpleRule("incoming", "anyCall", "block")],
       calls: ["2027-01-11T10:00:00", "2027-06-11T10:00:00"].map((startedAt) => ({
         ...INCOMING_CALL,
@@ -91,7 +90,7 @@ describe("a scenario", () => {
   });
 
   it("reports a call that the app never saw as allowed", async () => {
-    const { calls } = await simulate({
+    const { calls } = await simulateScenario({
       deniedPermissions: ["callRedirection"],
       rules: [buildSimpleRule("outgoing", "anyCall", "addHidePrefix")],
       calls: [OUTGOING_CALL],

@@ -1,13 +1,12 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { millisecondsInHour } from "date-fns/constants";
 
+import { waitForDelay } from "@/dev/fakes/delay";
 import { buildPermissions, createDevice } from "@/dev/fakes/device-state";
 import { createFakeTelecom } from "@/dev/fakes/telecom";
 
 const NUMBER = "+31612345678";
 const HIDE_RESPONSE = { action: "redirect", dialString: `#31#${NUMBER}`, subscriptionId: null };
-const HOUR_MS = 60 * 60 * 1_000;
-
-const waitFor = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
 
 /** A phone whose task responds with `response` after `delayMs`, and asks first if told to. */
 function createPhone({ response, delayMs = 0, defaultResponse, state } = {}) {
@@ -18,7 +17,7 @@ function createPhone({ response, delayMs = 0, defaultResponse, state } = {}) {
     const { callControl } = telecom;
     requests.push(request);
     if (defaultResponse) callControl.holdForQuestion(request.requestId, defaultResponse);
-    await waitFor(delayMs);
+    await waitForDelay(delayMs);
     if (response && !request.bypassReason) {
       statuses.push(callControl.respondToCall(request.requestId, response).status);
     }
@@ -74,8 +73,8 @@ describe("an incoming call", () => {
   });
 
   it.each([
-    [2 * HOUR_MS - 1_000, "rang"],
-    [2 * HOUR_MS, "blocked"],
+    [2 * millisecondsInHour - 1_000, "rang"],
+    [2 * millisecondsInHour, "blocked"],
   ])("%i ms after an emergency call ends as %s", async (clockOffsetMs, status) => {
     const phone = createPhone({ response: block });
     await settleCall(phone.placeCall({ number: "112" }));

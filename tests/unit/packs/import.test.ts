@@ -6,8 +6,7 @@ import { parsePackItems } from "@/lib/packs/pack-items";
 import { packSchema } from "@/lib/packs/schema";
 import { buildAction, buildCondition, buildRuleDefinition } from "@/tests/support/builders";
 import { createMutationArbitrary } from "@/tests/support/json-mutation";
-
-import { buildDistinctRule, readSpamEntries, startTestApp } from "../storage/test-device";
+import { buildDistinctRule, readSpamEntries, startTestApp } from "@/tests/support/storage-device";
 
 const SHARED_RULE = buildRuleDefinition();
 

@@ -9,7 +9,7 @@ import {
   CLIENT_A_NUMBER,
   installFakeTimers,
   setUpPhone,
-  STRANGER_NUMBER,
+  UNKNOWN_NUMBER,
 } from "@/tests/support/call-phone";
 
 /** Ranges that carry wanted calls: banks, clinics, deliveries, toll-free lines and mobiles. */
@@ -39,7 +39,7 @@ async function setUpPhoneWithPack(pack, options = {}) {
   await app.stores.rules.getState().setRulesEnabled(addedRuleIds, true);
 
   async function getOutcome(number: string | null, callOptions = {}) {
-    await app.receive(number, callOptions);
+    await app.receiveCall(number, callOptions);
     return (await app.listEvents())[0].outcome;
   }
   return { ...app, getOutcome };
@@ -74,7 +74,7 @@ it.each(PACK_FILES)(
 );
 
 it.each(PACK_FILES.filter(({ spam }) => spam.length > 0))(
-  "$id blocks a stranger from each of its ranges",
+  "$id blocks an unknown caller from each of its ranges",
   async (pack) => {
     const { getOutcome } = await setUpPhoneWithPack(pack);
 
@@ -86,12 +86,12 @@ it.each(PACK_FILES.filter(({ spam }) => spam.length > 0))(
 
 it.each([
   ["no-strangers", null, "notVerified", "rejected"],
-  ["no-strangers", STRANGER_NUMBER, "notVerified", "silenced"],
+  ["no-strangers", UNKNOWN_NUMBER, "notVerified", "silenced"],
   ["hidden-callers", null, "notVerified", "rejected"],
   ["calls-from-abroad", FOREIGN_NUMBER, "notVerified", "silenced"],
-  ["calls-from-abroad", STRANGER_NUMBER, "notVerified", "allowed"],
-  ["robocalls-north-america", STRANGER_NUMBER, "failed", "blocked"],
-  ["robocalls-north-america", STRANGER_NUMBER, "notVerified", "silenced"],
+  ["calls-from-abroad", UNKNOWN_NUMBER, "notVerified", "allowed"],
+  ["robocalls-north-america", UNKNOWN_NUMBER, "failed", "blocked"],
+  ["robocalls-north-america", UNKNOWN_NUMBER, "notVerified", "silenced"],
 ])("%s: a call from %s (%s) is %s", async (packId, number, verificationStatus, expectedOutcome) => {
   const { getOutcome } = await setUpPhoneWithPack(getPack(packId));
 
@@ -103,17 +103,17 @@ describe("a second call a minute later", () => {
     const { getOutcome } = await setUpPhoneWithPack(getPack(packId));
     vi.setSystemTime(new Date().setHours(23));
 
-    const firstOutcome = await getOutcome(STRANGER_NUMBER);
+    const firstOutcome = await getOutcome(UNKNOWN_NUMBER);
     vi.advanceTimersByTime(60_000);
 
-    expect([firstOutcome, await getOutcome(STRANGER_NUMBER)]).toEqual(["silenced", "allowed"]);
+    expect([firstOutcome, await getOutcome(UNKNOWN_NUMBER)]).toEqual(["silenced", "allowed"]);
   });
 });
 
 it("ask-before-hiding hides the number when the question gets no answer", async () => {
-  const { dial, listEvents } = await setUpPhoneWithPack(getPack("ask-before-hiding"));
+  const { placeCall, listEvents } = await setUpPhoneWithPack(getPack("ask-before-hiding"));
 
-  await dial(STRANGER_NUMBER);
+  await placeCall(UNKNOWN_NUMBER);
 
-  expect(await listEvents()).toMatchObject([{ dialedNumber: `#31#${STRANGER_NUMBER}` }]);
+  expect(await listEvents()).toMatchObject([{ dialedNumber: `#31#${UNKNOWN_NUMBER}` }]);
 });

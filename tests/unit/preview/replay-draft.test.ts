@@ -6,43 +6,45 @@ import {
   buildIncomingRule,
   CLIENT_A_NUMBER,
   setUpPhone,
-  STRANGER_NUMBER,
+  UNKNOWN_NUMBER,
 } from "@/tests/support/call-phone";
 
 const ANY_CALL = [buildCondition("anyCall")];
 const WIFI = [buildCondition("wifiConnected")];
 const BLOCK_ALL = buildIncomingRule(ANY_CALL, "block");
 
-async function replay(draft, history, { rules = [], ruleId = null } = {}) {
+async function replayHistory(draft, history, { rules = [], ruleId = null } = {}) {
   const { phone } = await setUpPhone();
   return replayDraft(draft, ruleId, { history, rules, homeRegion: "NL", services: phone.services });
 }
 
 describe("replayDraft", () => {
   const contactCall = buildCallEvent({ number: CLIENT_A_NUMBER });
-  const strangerCall = buildCallEvent({ number: STRANGER_NUMBER });
+  const unknownNumberCall = buildCallEvent({ number: UNKNOWN_NUMBER });
 
   it("lists the calls that the draft would block, and which came from a contact", async () => {
-    const { changes } = await replay(BLOCK_ALL, [contactCall, strangerCall]);
+    const { changes } = await replayHistory(BLOCK_ALL, [contactCall, unknownNumberCall]);
 
     expect(changes).toEqual([
       { event: contactCall, outcome: "blocked", isContact: true },
-      { event: strangerCall, outcome: "blocked", isContact: false },
+      { event: unknownNumberCall, outcome: "blocked", isContact: false },
     ]);
   });
 
   it("leaves out a call that an earlier rule allows", async () => {
     const rules = [buildIncomingRule([buildCondition("contactIs")], "allow")];
 
-    const { changes } = await replay(BLOCK_ALL, [contactCall, strangerCall], { rules });
+    const { changes } = await replayHistory(BLOCK_ALL, [contactCall, unknownNumberCall], { rules });
 
-    expect(changes.map(({ event }) => event)).toEqual([strangerCall]);
+    expect(changes.map(({ event }) => event)).toEqual([unknownNumberCall]);
   });
 
   it("puts a new allow rule above the stored rules", async () => {
     const draft = buildIncomingRule([buildCondition("contactIs")], "allow");
 
-    const { changes } = await replay(draft, [contactCall, strangerCall], { rules: [BLOCK_ALL] });
+    const { changes } = await replayHistory(draft, [contactCall, unknownNumberCall], {
+      rules: [BLOCK_ALL],
+    });
 
     expect(changes).toMatchObject([{ event: contactCall, outcome: "allowed" }]);
   });
@@ -50,9 +52,9 @@ describe("replayDraft", () => {
   it("replaces the stored version of the rule being edited", async () => {
     const options = { rules: [BLOCK_ALL], ruleId: BLOCK_ALL.id };
 
-    const { changes } = await replay(
+    const { changes } = await replayHistory(
       buildIncomingRule(ANY_CALL, "silence"),
-      [strangerCall],
+      [unknownNumberCall],
       options,
     );
 
@@ -62,30 +64,33 @@ describe("replayDraft", () => {
   it("uses the recorded Wi-Fi name, and reports a call without one as unknown", async () => {
     const officeCall = buildCallEvent({ environment: { wifiSsid: "Office" } });
 
-    const result = await replay(buildIncomingRule(WIFI, "block"), [officeCall, strangerCall]);
+    const result = await replayHistory(buildIncomingRule(WIFI, "block"), [
+      officeCall,
+      unknownNumberCall,
+    ]);
 
     expect(result).toMatchObject({
       changes: [{ event: officeCall }],
-      unknownEvents: [strangerCall],
+      unknownEvents: [unknownNumberCall],
     });
   });
 
   it("reports a call as unknown when an earlier rule might have allowed it", async () => {
     const rules = [buildIncomingRule(WIFI, "allow")];
 
-    const result = await replay(BLOCK_ALL, [strangerCall], { rules });
+    const result = await replayHistory(BLOCK_ALL, [unknownNumberCall], { rules });
 
-    expect(result).toMatchObject({ changes: [], unknownEvents: [strangerCall] });
+    expect(result).toMatchObject({ changes: [], unknownEvents: [unknownNumberCall] });
   });
 
   it("reports a call as unknown when a rule that the draft cuts off might have blocked it", async () => {
     const draft = buildIncomingRule(ANY_CALL, "allow", { stopAfterMatch: true });
 
-    const result = await replay(draft, [strangerCall], {
+    const result = await replayHistory(draft, [unknownNumberCall], {
       rules: [buildIncomingRule(WIFI, "block")],
     });
 
-    expect(result).toMatchObject({ changes: [], unknownEvents: [strangerCall] });
+    expect(result).toMatchObject({ changes: [], unknownEvents: [unknownNumberCall] });
   });
 
   it("judges a repeat call by the calls before it", async () => {
@@ -93,16 +98,16 @@ describe("replayDraft", () => {
     const secondCall = buildCallEvent({ at: "2027-01-11T10:02:00.000Z" });
     const draft = buildIncomingRule([buildCondition("repeatCaller")], "block");
 
-    const { changes } = await replay(draft, [secondCall, firstCall]);
+    const { changes } = await replayHistory(draft, [secondCall, firstCall]);
 
     expect(changes.map(({ event }) => event)).toEqual([secondCall]);
   });
 
   it.each([
-    ["the latest 200 calls", Array(250).fill(strangerCall), 200],
+    ["the latest 200 calls", Array(250).fill(unknownNumberCall), 200],
     ["no call of the other direction", [buildCallEvent({ direction: "outgoing" })], 0],
     ["no emergency callback", [buildCallEvent({ notes: ["emergencyCallback"] })], 0],
   ])("replays %s", async (_, history, expectedCount) => {
-    expect((await replay(BLOCK_ALL, history)).callCount).toBe(expectedCount);
+    expect((await replayHistory(BLOCK_ALL, history)).callCount).toBe(expectedCount);
   });
 });

@@ -70,7 +70,7 @@ describe("testCall", () => {
         fc.constantFrom("0612345678", "+319001234", "+33199001234", "1233", "#31#0612345678"),
         fc.option(fc.boolean()),
         async (rules, device, number, answer) => {
-          const { phone, dial, receive, listEvents } = await setUpPhone({
+          const { phone, placeCall, receiveCall, listEvents } = await setUpPhone({
             rules,
             spamPatterns: ["+331*"],
             device: {
@@ -96,7 +96,7 @@ describe("testCall", () => {
           });
 
           const testEvent = await testCall(input, phone.services);
-          await (direction === "incoming" ? receive(number) : dial(number));
+          await (direction === "incoming" ? receiveCall(number) : placeCall(number));
 
           expect((await listEvents()).map(selectDecision)).toEqual([selectDecision(testEvent)]);
         },

@@ -21,7 +21,7 @@ it("ignores the hidden caller choice on an outgoing call", () => {
   expect(buildTestInput(form, 1, WEDNESDAY_MS).number).toBe("0612345678");
 });
 
-it("repeats the recorded surroundings of a past call", () => {
+it("repeats the recorded environment of a past call", () => {
   const environment = { wifiSsid: "Office", busyEvents: [{ calendarId: "work", title: "Review" }] };
   const form = createTestFormFromEvent(buildCallEvent({ environment }), false);
 
@@ -29,14 +29,14 @@ it("repeats the recorded surroundings of a past call", () => {
 });
 
 it("offers each network once, from the enabled rules of the direction", () => {
-  const onNetwork = (ssid: string) => [
+  const buildWifiConditions = (ssid: string) => [
     buildCondition("wifiConnected", { params: { ssids: [ssid] } }),
   ];
   const rules = [
-    buildRule({ conditions: onNetwork("Office") }),
-    buildRule({ conditions: onNetwork("Office") }),
-    buildRule({ conditions: onNetwork("Home"), enabled: false }),
-    buildRule({ conditions: onNetwork("Hotel"), direction: "outgoing" }),
+    buildRule({ conditions: buildWifiConditions("Office") }),
+    buildRule({ conditions: buildWifiConditions("Office") }),
+    buildRule({ conditions: buildWifiConditions("Home"), enabled: false }),
+    buildRule({ conditions: buildWifiConditions("Hotel"), direction: "outgoing" }),
   ];
 
   expect(listTestOptions(rules, "incoming").ssids).toEqual(["Office"]);

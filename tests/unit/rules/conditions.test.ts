@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { CONDITION_EVALUATORS } from "@/lib/rules/engine/condition-evaluators";
 import { evaluateRule } from "@/lib/rules/engine/evaluate-rule";
@@ -10,14 +11,13 @@ import { buildCallContext, DEFAULT_FACTS, MONDAY_10_00 } from "@/tests/support/c
 const CLIENT_A = { id: "client-a", name: "Client A", groupIds: ["family"] };
 const MEETING = { calendarId: "work", title: "Weekly Review" };
 const SECOND_MS = 1_000;
-const DAY_MS = 86_400_000;
 
 async function evaluateSingleCondition(condition, contextOptions = {}) {
   const rule = buildRule({ conditions: [condition] });
   return (await evaluateRule(rule, buildCallContext(contextOptions), true)).results[0];
 }
 
-function withActivity(activity) {
+function buildActivityOptions(activity) {
   return { facts: { activity: { ...DEFAULT_FACTS.activity, ...activity } } };
 }
 
@@ -38,7 +38,7 @@ describe("conditions", () => {
       },
     ],
     ["inGroup", "a member of the group", { facts: { contacts: [CLIENT_A] } }],
-    ["notInContacts", "a stranger", {}],
+    ["notInContacts", "an unknown caller", {}],
     ["inSpamList", "a listed number", { facts: { spamPattern: "+316*" } }],
     ["numberMatches", "a number in the range", { call: { number: "+319001234" } }],
     ["anonymous", "a hidden caller", { call: { number: null } }],
@@ -47,8 +47,16 @@ describe("conditions", () => {
     ["bluetoothConnected", "the device", { facts: { bluetoothAddresses: ["00:11:22:33:44:55"] } }],
     ["wifiConnected", "the network", { facts: { wifiSsid: "Office" } }],
     ["timeWindow", "a time inside the window", {}],
-    ["repeatCaller", "a call 15 s ago", withActivity({ incomingTimes: [MONDAY_10_00 - 15_000] })],
-    ["recentlyDialed", "6 days ago", withActivity({ lastDialedAt: MONDAY_10_00 - 6 * DAY_MS })],
+    [
+      "repeatCaller",
+      "a call 15 s ago",
+      buildActivityOptions({ incomingTimes: [MONDAY_10_00 - 15_000] }),
+    ],
+    [
+      "recentlyDialed",
+      "6 days ago",
+      buildActivityOptions({ lastDialedAt: MONDAY_10_00 - 6 * millisecondsInDay }),
+    ],
     ["internationalNumber", "a foreign number", { facts: { isInternational: true } }],
     [
       "regionIs",
@@ -78,13 +86,21 @@ describe("conditions", () => {
     ],
     ["bluetoothConnected", "another device", { facts: { bluetoothAddresses: ["AA"] } }],
     ["wifiConnected", "no network", {}],
-    ["repeatCaller", "a call 14 s ago", withActivity({ incomingTimes: [MONDAY_10_00 - 14_000] })],
+    [
+      "repeatCaller",
+      "a call 14 s ago",
+      buildActivityOptions({ incomingTimes: [MONDAY_10_00 - 14_000] }),
+    ],
     [
       "repeatCaller",
       "a call before the window",
-      withActivity({ incomingTimes: [MONDAY_10_00 - 301 * SECOND_MS] }),
+      buildActivityOptions({ incomingTimes: [MONDAY_10_00 - 301 * SECOND_MS] }),
     ],
-    ["recentlyDialed", "8 days ago", withActivity({ lastDialedAt: MONDAY_10_00 - 8 * DAY_MS })],
+    [
+      "recentlyDialed",
+      "8 days ago",
+      buildActivityOptions({ lastDialedAt: MONDAY_10_00 - 8 * millisecondsInDay }),
+    ],
     ["regionIs", "a Dutch number", {}],
     ["callerVerificationFailed", "an unverified call", {}],
   ])("%s is false for %s", async (type, _, contextOptions) => {

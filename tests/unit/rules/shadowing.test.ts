@@ -9,7 +9,7 @@ import { buildCallContext } from "@/tests/support/call-context";
 const ANY_CALL = buildCondition("anyCall");
 const SPAM = buildCondition("inSpamList");
 const WIFI = buildCondition("wifiConnected");
-const STRANGER = buildCondition("notInContacts");
+const UNKNOWN_NUMBER = buildCondition("notInContacts");
 const HIDDEN = buildCondition("anonymous");
 const QUESTION = buildCondition("question");
 const WIDE_RANGE = buildCondition("numberMatches", { params: { pattern: "+316*" } });
@@ -28,7 +28,11 @@ describe("findShadowingRule", () => {
       buildActionRule([WIDE_RANGE], "block"),
       buildActionRule([NARROW_RANGE], "allow"),
     ],
-    ["strangers", buildActionRule([STRANGER], "reject"), buildActionRule([HIDDEN], "silence")],
+    [
+      "unknown callers",
+      buildActionRule([UNKNOWN_NUMBER], "reject"),
+      buildActionRule([HIDDEN], "silence"),
+    ],
   ])("names an earlier rule with %s", (_, earlier, later) => {
     expect(findShadowingRule(later, [earlier, later])).toBe(earlier);
   });

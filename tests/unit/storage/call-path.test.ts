@@ -2,7 +2,6 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { matchesPattern } from "@/lib/phone/pattern";
-
 import {
   buildBatch,
   buildEventAt,
@@ -10,7 +9,7 @@ import {
   buildPatterns,
   START_MS,
   startTestApp,
-} from "./test-device";
+} from "@/tests/support/storage-device";
 
 const CALLER = "+31201000007";
 

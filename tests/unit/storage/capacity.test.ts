@@ -1,7 +1,6 @@
 import { describe, expect, it } from "vitest";
 
 import { buildCondition, buildRuleDefinition } from "@/tests/support/builders";
-
 import {
   buildBatch,
   buildDistinctRule,
@@ -13,7 +12,7 @@ import {
   START_MS,
   startTestApp,
   type TestApp,
-} from "./test-device";
+} from "@/tests/support/storage-device";
 
 const FULL_MESSAGE = "database or disk is full (code 13 SQLITE_FULL)";
 

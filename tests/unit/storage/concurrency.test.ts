@@ -12,7 +12,7 @@ import {
   readSpamEntries,
   START_MS,
   startTestApp,
-} from "./test-device";
+} from "@/tests/support/storage-device";
 
 const CALLER = "+31900123456";
 

@@ -1,8 +1,13 @@
 import { describe, expect, it } from "vitest";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { getTrialEndMs } from "@/lib/license/status";
-
-import { buildDistinctRule, createTestDevice, DAY_MS, START_MS, startTestApp } from "./test-device";
+import {
+  buildDistinctRule,
+  createTestDevice,
+  START_MS,
+  startTestApp,
+} from "@/tests/support/storage-device";
 
 const FIRST_RUN_AT = new Date(START_MS).toISOString();
 const TRIAL_END_MS = getTrialEndMs(FIRST_RUN_AT);
@@ -35,7 +40,7 @@ describe("settings", () => {
 
   it("keep the first run's date on later starts", async () => {
     const { device } = await startTestApp();
-    device.epochMs += DAY_MS;
+    device.epochMs += millisecondsInDay;
 
     const { settings } = await device.startDatabase().loadConfiguration();
 
@@ -82,11 +87,11 @@ describe("the rule mirror", () => {
   it("leaves a pause out of the incoming periods only", async () => {
     const { device, database } = await startTestApp();
 
-    await database.updateSettings({ pause: buildPause(START_MS, START_MS + DAY_MS) });
+    await database.updateSettings({ pause: buildPause(START_MS, START_MS + millisecondsInDay) });
 
     expect(device.mirror?.incoming.activePeriods).toEqual([
       { from: null, until: START_MS },
-      { from: START_MS + DAY_MS, until: TRIAL_END_MS },
+      { from: START_MS + millisecondsInDay, until: TRIAL_END_MS },
     ]);
     expect(device.mirror?.outgoing.activePeriods).toEqual([{ from: null, until: TRIAL_END_MS }]);
   });
@@ -94,7 +99,9 @@ describe("the rule mirror", () => {
   it("does not resume after a pause that outlasts the trial", async () => {
     const { device, database } = await startTestApp();
 
-    await database.updateSettings({ pause: buildPause(START_MS, TRIAL_END_MS + DAY_MS) });
+    await database.updateSettings({
+      pause: buildPause(START_MS, TRIAL_END_MS + millisecondsInDay),
+    });
 
     expect(device.mirror?.incoming.activePeriods).toEqual([{ from: null, until: START_MS }]);
   });

@@ -1,26 +1,25 @@
 import { describe, expect, it } from "vitest";
+import { millisecondsInDay } from "date-fns/constants";
 
 import type { ActivePeriod } from "@/lib/services/call-control";
 import { buildRuleMirror } from "@/lib/storage/rule-mirror";
-
 import {
   buildBatch,
   buildDistinctRule,
   buildEventAt,
   buildPatterns,
-  DAY_MS,
   readAllEvents,
   readSpamEntries,
   START_MS,
   startTestApp,
   type TestApp,
-} from "./test-device";
+} from "@/tests/support/storage-device";
 
 const CALLER = "+31900123456";
 const OLD_CALLER = "+31612345678";
 const PAUSE = {
   from: new Date(START_MS).toISOString(),
-  until: new Date(START_MS + DAY_MS).toISOString(),
+  until: new Date(START_MS + millisecondsInDay).toISOString(),
 };
 
 const getRuleIds = ({ stores }: TestApp) => stores.rules.getState().rules.map(({ id }) => id);
@@ -44,7 +43,7 @@ const OPERATIONS: Record<string, (app: TestApp) => Promise<unknown>> = {
   "logging a call": ({ database }) =>
     database.recordCall(buildEventAt(START_MS + 1, { id: "new", number: CALLER }), "+31900*"),
   purging: ({ device, database }) => {
-    device.epochMs += 20 * DAY_MS;
+    device.epochMs += 20 * millisecondsInDay;
     return database.runMaintenance();
   },
   "clearing the history": ({ stores }) => stores.history.getState().clearHistory(),
@@ -60,7 +59,7 @@ async function startPopulatedApp() {
   );
   await app.database.updateSettings({ pause: PAUSE });
   await app.database.recordCall(
-    buildEventAt(START_MS - 80 * DAY_MS, { id: "old", number: OLD_CALLER }),
+    buildEventAt(START_MS - 80 * millisecondsInDay, { id: "old", number: OLD_CALLER }),
     null,
   );
   await app.database.recordCall(
@@ -121,7 +120,7 @@ describe.each(Object.entries(OPERATIONS))("a crash while %s", (_, runOperation) 
   });
 
   it("leaves no mirror that skips an active rule", async () => {
-    const sampleTimes = [-1, 0.5, 2, 40].map((dayCount) => START_MS + dayCount * DAY_MS);
+    const sampleTimes = [-1, 0.5, 2, 40].map((dayCount) => START_MS + dayCount * millisecondsInDay);
 
     for (const app of (await crashAtEveryWrite(runOperation)).crashedApps) {
       const required = buildRuleMirror((await readState(app)).configuration);

@@ -1,6 +1,7 @@
 import { expect, it, vi } from "vitest";
+import { millisecondsInDay } from "date-fns/constants";
 
-import { buildEventAt, buildEvents, DAY_MS, START_MS, startTestApp } from "./test-device";
+import { buildEventAt, buildEvents, START_MS, startTestApp } from "@/tests/support/storage-device";
 
 async function startWithEvents(events: ReturnType<typeof buildEvents>) {
   const app = await startTestApp();
@@ -39,14 +40,14 @@ it("orders events by time after the clock was set back", async () => {
   const { database, getState } = await startWithEvents([buildEventAt(START_MS, { id: "later" })]);
   await getState().loadEvents();
 
-  await database.recordCall(buildEventAt(START_MS - DAY_MS, { id: "earlier" }), null);
+  await database.recordCall(buildEventAt(START_MS - millisecondsInDay, { id: "earlier" }), null);
 
   expect(getState().events).toMatchObject([{ id: "later" }, { id: "earlier" }]);
 });
 
 it("drops events that a purge removes during the load", async () => {
   const recentEvents = buildEvents(50);
-  const oldEvents = buildEvents(900, START_MS - 40 * DAY_MS);
+  const oldEvents = buildEvents(900, START_MS - 40 * millisecondsInDay);
   const { database, getState, waitUntilComplete } = await startWithEvents([
     ...oldEvents,
     ...recentEvents,

@@ -2,8 +2,12 @@ import { describe, expect, it } from "vitest";
 
 import { getRuleFingerprint } from "@/lib/rules/fingerprint";
 import { buildAction, buildCondition, buildRuleDefinition } from "@/tests/support/builders";
-
-import { buildBatch, buildDistinctRule, buildPatterns, startTestApp } from "./test-device";
+import {
+  buildBatch,
+  buildDistinctRule,
+  buildPatterns,
+  startTestApp,
+} from "@/tests/support/storage-device";
 
 describe("getRuleFingerprint", () => {
   const buildContacts = (contactIds: string[], overrides = {}) =>

@@ -1,21 +1,20 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { EMPTY_NUMBER_ACTIVITY } from "@/lib/history/number-activity";
-
 import {
   buildEventAt,
   buildEvents,
-  DAY_MS,
   readAllEvents,
   START_MS,
   startTestApp,
-} from "./test-device";
+} from "@/tests/support/storage-device";
 
 const CALLER = "+31612345678";
 
 const buildAgedEvent = (dayCount: number, overrides = {}) =>
-  buildEventAt(START_MS - dayCount * DAY_MS, overrides);
+  buildEventAt(START_MS - dayCount * millisecondsInDay, overrides);
 
 it("keeps exactly the unexpired events, in whatever order their times were logged", async () => {
   const runs = fc.array(
@@ -32,13 +31,13 @@ it("keeps exactly the unexpired events, in whatever order their times were logge
       let expected: ReturnType<typeof buildEvents> = [];
       for (const round of rounds) {
         const events = round.flatMap(({ age, count }) =>
-          buildEvents(count, device.epochMs - age * DAY_MS),
+          buildEvents(count, device.epochMs - age * millisecondsInDay),
         );
         await database.appendEvents(events);
-        device.epochMs += 40 * DAY_MS;
+        device.epochMs += 40 * millisecondsInDay;
         await database.runMaintenance();
 
-        const cutoffMs = device.epochMs - 90 * DAY_MS;
+        const cutoffMs = device.epochMs - 90 * millisecondsInDay;
         expected = [...expected, ...events].filter(({ at }) => Date.parse(at) >= cutoffMs);
         const ids = (await readAllEvents(database)).map(({ id }) => id).reverse();
         expect(ids).toEqual(expected.map(({ id }) => id));
@@ -56,9 +55,9 @@ it("purges at every app start", async () => {
 });
 
 it.each([
-  ["waits less than a day after the last purge", DAY_MS - 1, 1],
-  ["purges a day after the last purge", DAY_MS, 0],
-  ["purges after the clock was set back", -2 * DAY_MS, 0],
+  ["waits less than a day after the last purge", millisecondsInDay - 1, 1],
+  ["purges a day after the last purge", millisecondsInDay, 0],
+  ["purges after the clock was set back", -2 * millisecondsInDay, 0],
 ])("maintenance %s", async (_, offsetMs, eventCount) => {
   const { device, database } = await startTestApp();
   await database.appendEvents([buildAgedEvent(100)]);
@@ -102,7 +101,7 @@ it("does not reread the gap behind an event that is dated in the future", async 
   const { device, database } = await startTestApp();
   await database.appendEvents([
     buildAgedEvent(-3_650),
-    ...buildEvents(500, START_MS - 91 * DAY_MS),
+    ...buildEvents(500, START_MS - 91 * millisecondsInDay),
   ]);
   await database.runStartupMaintenance();
   device.readKeys = [];

@@ -1,20 +1,19 @@
 import { describe, expect, it } from "vitest";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { createMemoryFiles } from "@/dev/fakes/storage";
 import { CorruptDataError, NewerFormatError } from "@/lib/storage/errors";
 import { encodeValue } from "@/lib/storage/format";
 import { DOCUMENT_VALIDATORS } from "@/lib/storage/validators";
-
 import {
   buildDistinctRule,
   buildEventAt,
   buildEvents,
-  DAY_MS,
   readAllEvents,
   readSpamEntries,
   START_MS,
   startTestApp,
-} from "./test-device";
+} from "@/tests/support/storage-device";
 
 async function startPopulatedApp() {
   const app = await startTestApp();
@@ -29,7 +28,7 @@ describe("storage that is found empty", () => {
   it("is restored from the file copy by the reads of a call", async () => {
     const { device, configuration } = await startPopulatedApp();
     device.deleteStorage();
-    device.epochMs += DAY_MS;
+    device.epochMs += millisecondsInDay;
 
     const database = device.startDatabase();
 

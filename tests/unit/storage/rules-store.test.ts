@@ -1,8 +1,7 @@
 import { expect, it } from "vitest";
 
 import { buildAction, buildCondition, buildRuleDefinition } from "@/tests/support/builders";
-
-import { buildBatch, buildDistinctRule, startTestApp } from "./test-device";
+import { buildBatch, buildDistinctRule, startTestApp } from "@/tests/support/storage-device";
 
 async function startWithRules(ruleCount: number) {
   const app = await startTestApp();

@@ -1,7 +1,6 @@
 import { expect, it } from "vitest";
 
 import { createMemoryFiles } from "@/dev/fakes/storage";
-
 import {
   buildBatch,
   buildEventAt,
@@ -9,7 +8,7 @@ import {
   readSpamEntries,
   START_MS,
   startTestApp,
-} from "./test-device";
+} from "@/tests/support/storage-device";
 
 async function startWithPatterns(patterns: string[]) {
   const app = await startTestApp();

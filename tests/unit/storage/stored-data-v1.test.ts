@@ -1,8 +1,7 @@
 import { expect, it } from "vitest";
 
 import fixture from "@/tests/fixtures/stored-data-v1.json";
-
-import { createTestDevice, readAllEvents, readSpamEntries } from "./test-device";
+import { createTestDevice, readAllEvents, readSpamEntries } from "@/tests/support/storage-device";
 
 async function openFixture(rows: object) {
   const initialEntries = Object.entries(rows).map(([key, value]) => [key, JSON.stringify(value)]);

@@ -2,8 +2,8 @@ import { isSimAction } from "@/lib/rules/compatibility";
 
 import type { RuleDefinition } from "./types";
 
-/** Whether a new rule goes above the others: users expect an exception for someone to win. */
-export function isPlacedFirst({ direction, conditions, actions }: RuleDefinition): boolean {
+/** Whether a new rule goes above the others: users expect an exception to take precedence. */
+export function shouldInsertFirst({ direction, conditions, actions }: RuleDefinition): boolean {
   if (direction === "incoming") return actions.some(({ type }) => type === "allow");
   return (
     actions.some(({ type }) => isSimAction(type)) &&

@@ -7,8 +7,8 @@ import { toggleItem } from "@/lib/toggle-item";
 import { TimePill } from "./time-pill";
 import type { TestFieldProps } from "./types";
 
-/** The circumstances that a tap turns on or off. */
-export function CircumstancePills(props: TestFieldProps & { options: TestOptions }) {
+/** The environment values that a press toggles. */
+export function EnvironmentPills(props: TestFieldProps & { options: TestOptions }) {
   const { form, options, onChange } = props;
   const [firstCalendar] = options.calendars;
 

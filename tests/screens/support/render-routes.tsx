@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { renderRouter, screen } from "expo-router/testing-library";
+
 import { SnackbarProvider } from "@/components/ui";
 import { ServicesProvider } from "@/lib/services/context";
 

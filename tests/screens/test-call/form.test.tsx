@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
-import { enterText, pressAndWait, pressButton } from "./editor-driver";
-import { renderWithRules } from "./rules-support";
+import { enterText, pressAndWait, pressButton } from "@/tests/screens/support/app-commands";
+import { renderWithRules } from "@/tests/screens/support/render-with-rules";
 
 const NUMBER_LABEL = "Number or contact";
 

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 import { Modal } from "react-native";
 
-import { addCondition, enterText, openConditionPicker, pressButton } from "./editor-driver";
-import { renderApp } from "./render-app";
+import { enterText, pressButton } from "@/tests/screens/support/app-commands";
+import { addCondition, openConditionPicker } from "@/tests/screens/support/editor-commands";
+import { renderApp } from "@/tests/screens/support/render-app";
 
 const openEditor = (device = {}) => renderApp({ route: "/rule/new", device });
 

@@ -1,8 +1,7 @@
 import { assignPriorities } from "@/lib/rules/rule-list";
 import type { Rule } from "@/lib/rules/types";
-
-import { advanceTime } from "./editor-driver";
-import { renderApp, type RenderAppOptions, type TestPhone } from "./render-app";
+import { advanceTime } from "@/tests/screens/support/app-commands";
+import { renderApp, type RenderAppOptions } from "@/tests/screens/support/render-app";
 
 /** Starts the app with `rules` stored under their own ids, in the order given. */
 export async function renderWithRules(rules: Rule[], options: RenderAppOptions = {}) {
@@ -16,5 +15,3 @@ export async function renderWithRules(rules: Rule[], options: RenderAppOptions =
   await advanceTime();
   return phone;
 }
-
-export const listStoredRules = (phone: TestPhone) => phone.stores.rules.getState().rules;

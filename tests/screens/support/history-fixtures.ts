@@ -1,12 +1,11 @@
 import { seedRules } from "@/dev/seed-data";
 import type { RuleDefinition } from "@/lib/rules/types";
+import { renderApp, type RenderAppOptions } from "@/tests/screens/support/render-app";
 import { buildAction, buildCondition, buildRuleDefinition } from "@/tests/support/builders";
 
-import { renderApp, type RenderAppOptions } from "../render-app";
+export const UNKNOWN_NUMBER = "+31705550119";
 
-export const STRANGER = "+31705550119";
-
-export function renderWithRules(
+export function renderWithDefinitions(
   route: string,
   rules: RuleDefinition[],
   options: RenderAppOptions = {},

@@ -1,8 +1,6 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole("button", { name, busy: false }));
-}
+import { pressButton } from "@/tests/screens/support/app-commands";
 
 export async function typePattern(pattern: string) {
   await pressButton("Add");

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { screen } from "expo-router/testing-library";
 
+import { advanceTime, enterText, pressButton } from "@/tests/screens/support/app-commands";
+import { addAction, addCondition } from "@/tests/screens/support/editor-commands";
+import { renderApp, type TestPhone } from "@/tests/screens/support/render-app";
+import { renderWithRules } from "@/tests/screens/support/render-with-rules";
 import { buildCallEvent, buildCondition, buildRule } from "@/tests/support/builders";
-
-import { addAction, addCondition, advanceTime, enterText, pressButton } from "./editor-driver";
-import { renderApp, type TestPhone } from "./render-app";
-import { renderWithRules } from "./rules-support";
 
 function recordCalls(...calls: Parameters<typeof buildCallEvent>[0][]) {
   return async ({ services }: TestPhone) => {
@@ -45,7 +45,7 @@ describe("feedback on the draft", () => {
     { number: null },
   );
 
-  async function draftMobileBlock() {
+  async function draftMobileBlockRule() {
     const phone = await renderApp({ route: "/rule/new", seed });
     await addCondition("Number pattern", () => enterText("Number or range", "+316*"));
     await addAction("Block");
@@ -54,7 +54,7 @@ describe("feedback on the draft", () => {
   }
 
   it("counts the past calls that it would have blocked", async () => {
-    await draftMobileBlock();
+    await draftMobileBlockRule();
 
     expect(
       await screen.findByText("Would have blocked 2 of your last 3 calls, 1 from a contact"),
@@ -62,7 +62,7 @@ describe("feedback on the draft", () => {
   });
 
   it("lists those calls after a tap", async () => {
-    await draftMobileBlock();
+    await draftMobileBlockRule();
 
     await pressButton(/Would have blocked/);
 
@@ -71,7 +71,7 @@ describe("feedback on the draft", () => {
   });
 
   it("does not replay the calls again for a new name", async () => {
-    const phone = await draftMobileBlock();
+    const phone = await draftMobileBlockRule();
     await screen.findByText(/Would have blocked/);
     const contactLookup = jest.spyOn(phone.services.contacts, "findContactsByNumber");
 

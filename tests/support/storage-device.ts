@@ -7,7 +7,6 @@ import type { Database } from "@/lib/storage/types";
 import { DOCUMENT_VALIDATORS, isValidEvent } from "@/lib/storage/validators";
 import { buildCallEvent, buildCondition, buildRuleDefinition } from "@/tests/support/builders";
 
-export const DAY_MS = 86_400_000;
 export const START_MS = Date.parse("2027-01-11T10:00:00.000Z");
 
 export type WriteKind = "multiSet" | "multiRemove" | "writeFile" | "writeRuleMirror";
@@ -82,8 +81,8 @@ export function createTestDevice(storageOptions = {}) {
     /** Holds every write until the returned function is called. */
     blockWrites() {
       let release!: () => void;
-      const gate = new Promise<void>((resolve) => (release = resolve));
-      device.beforeWrite = () => gate;
+      const released = new Promise<void>((resolve) => (release = resolve));
+      device.beforeWrite = () => released;
       return release;
     },
 

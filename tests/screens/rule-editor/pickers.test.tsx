@@ -2,19 +2,21 @@ import { screen } from "expo-router/testing-library";
 
 import { buildPermissions, DEFAULT_DEVICE_STATE } from "@/dev/fakes/device-state";
 import { CAR_AUDIO } from "@/dev/sample-device";
-import { buildAction, buildCondition, buildRule } from "@/tests/support/builders";
-
+import {
+  enterText,
+  listStoredRules,
+  pressAndWait,
+  pressButton,
+  toggleCheckbox,
+} from "@/tests/screens/support/app-commands";
 import {
   addAction,
   addCondition,
-  enterText,
   openConditionPicker,
-  pressButton,
-  pressAndWait,
-  toggleCheckbox,
-} from "./editor-driver";
-import { renderApp } from "./render-app";
-import { listStoredRules, renderWithRules } from "./rules-support";
+} from "@/tests/screens/support/editor-commands";
+import { renderApp } from "@/tests/screens/support/render-app";
+import { renderWithRules } from "@/tests/screens/support/render-with-rules";
+import { buildAction, buildCondition, buildRule } from "@/tests/support/builders";
 
 const SINGLE_SIM = DEFAULT_DEVICE_STATE.sims.slice(0, 1);
 

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { seedRules } from "@/dev/seed-data";
+import { returnToApp } from "@/tests/screens/support/app-commands";
+import { advanceTime, pressControl } from "@/tests/screens/support/app-commands";
+import { renderApp } from "@/tests/screens/support/render-app";
 import { buildAction, buildCondition, buildRuleDefinition } from "@/tests/support/builders";
-
-import { pressControl, returnToApp } from "../app-commands";
-import { renderApp } from "../render-app";
 
 const NATIONAL_NUMBER = "0612345678";
 const OFFER = "Copy +31 6 1234 5678?";
@@ -135,7 +135,7 @@ describe("after a rendering error", () => {
     await renderApp({ services: { build: undefined } });
     await act(async () => router.navigate("/settings"));
     await screen.findByText(RECOVERY_TITLE);
-    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    await advanceTime(1_000);
 
     await pressControl("Try again");
 

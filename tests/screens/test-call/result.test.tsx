@@ -1,21 +1,25 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildPermissions } from "@/dev/fakes/device-state";
+import { pressButton } from "@/tests/screens/support/app-commands";
+import {
+  buildRejectRule,
+  HIDE_RULE,
+  renderWithDefinitions,
+  UNKNOWN_NUMBER,
+} from "@/tests/screens/support/history-fixtures";
 import { buildCondition } from "@/tests/support/builders";
 
-import { pressButton } from "../spam/spam-actions";
-import { buildRejectRule, HIDE_RULE, renderWithRules, STRANGER } from "./history-support";
-
 describe("Test a call", () => {
-  async function testStranger(condition: Parameters<typeof buildRejectRule>[0]) {
-    const phone = await renderWithRules("/test-call", [buildRejectRule(condition)]);
-    fireEvent.changeText(screen.getByLabelText("Number or contact"), STRANGER);
+  async function testUnknownNumber(condition: Parameters<typeof buildRejectRule>[0]) {
+    const phone = await renderWithDefinitions("/test-call", [buildRejectRule(condition)]);
+    fireEvent.changeText(screen.getByLabelText("Number or contact"), UNKNOWN_NUMBER);
     await screen.findByText(/^(Allowed|Rejected)$/);
     return phone;
   }
 
   it("shows what a call to a chosen contact would dial", async () => {
-    await renderWithRules("/test-call?direction=outgoing", [HIDE_RULE]);
+    await renderWithDefinitions("/test-call?direction=outgoing", [HIDE_RULE]);
 
     await pressButton("Choose a contact");
     fireEvent.press(await screen.findByRole("radio", { name: /Client A/ }));
@@ -29,7 +33,7 @@ describe("Test a call", () => {
     ["00:11:22:33:44:55", buildCondition("bluetoothConnected")],
     ["Failed ID check", buildCondition("callerVerificationFailed")],
   ])("applies the simulated circumstance %s", async (name, condition) => {
-    await testStranger(condition);
+    await testUnknownNumber(condition);
 
     fireEvent.press(screen.getByRole("checkbox", { name }));
 
@@ -37,7 +41,7 @@ describe("Test a call", () => {
   });
 
   it("applies a simulated answer instead of the default", async () => {
-    await testStranger(buildCondition("question"));
+    await testUnknownNumber(buildCondition("question"));
 
     fireEvent.press(screen.getByRole("radio", { name: "No" }));
 
@@ -45,13 +49,13 @@ describe("Test a call", () => {
   });
 
   it("logs nothing", async () => {
-    const { services } = await testStranger(buildCondition("anyCall"));
+    const { services } = await testUnknownNumber(buildCondition("anyCall"));
 
     expect((await services.database.readHistoryPage(null, 1, () => true)).events).toEqual([]);
   });
 
   it("says that real calls are unaffected while the role is missing", async () => {
-    await renderWithRules("/test-call", [], {
+    await renderWithDefinitions("/test-call", [], {
       device: { permissions: buildPermissions(["callScreening"]) },
     });
 

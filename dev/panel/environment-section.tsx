@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
 import { FilterPill, TextField } from "@/components/ui";
+import { SAMPLE_MEETING, SAMPLE_WIFI_SSIDS } from "@/dev/sample-device";
 import { toggleItem } from "@/lib/toggle-item";
 
-import { SAMPLE_MEETING, SAMPLE_WIFI_SSIDS } from "../sample-device";
 import { DeviceChoice, DeviceSwitch, LabeledRow, Section } from "./device-controls";
 import { useDeviceState, useUpdateDevice } from "./simulator-context";
 
@@ -12,7 +12,7 @@ const WIFI_OPTIONS = [
   ...SAMPLE_WIFI_SSIDS.map((ssid) => ({ value: ssid, label: ssid })),
 ];
 
-export function SurroundingsSection() {
+export function EnvironmentSection() {
   const { calendars, meeting, pairedDevices, connectedAddresses } = useDeviceState();
   const updateDevice = useUpdateDevice();
 

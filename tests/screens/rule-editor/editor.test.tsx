@@ -3,19 +3,18 @@ import { act, screen } from "expo-router/testing-library";
 
 import { remapContactId } from "@/dev/fakes/contacts";
 import { buildPermissions } from "@/dev/fakes/device-state";
-import { buildAction, buildCondition, buildRule } from "@/tests/support/builders";
-
-import { failWrites } from "./app-commands";
+import { failWrites } from "@/tests/screens/support/app-commands";
 import {
-  addAction,
-  addCondition,
   enterText,
-  pressButton,
+  listStoredRules,
   pressAndWait,
+  pressButton,
   toggleCheckbox,
-} from "./editor-driver";
-import { renderApp } from "./render-app";
-import { listStoredRules, renderWithRules } from "./rules-support";
+} from "@/tests/screens/support/app-commands";
+import { addAction, addCondition } from "@/tests/screens/support/editor-commands";
+import { renderApp } from "@/tests/screens/support/render-app";
+import { renderWithRules } from "@/tests/screens/support/render-with-rules";
+import { buildAction, buildCondition, buildRule } from "@/tests/support/builders";
 
 const SPAM_RULE = buildRule({ id: "spam" });
 

@@ -11,14 +11,14 @@ const ANSWER_OPTIONS = [
   { value: undefined, label: "No answer" },
 ];
 
-interface CircumstanceDetailsProps extends TestFieldProps {
+interface EnvironmentDetailsProps extends TestFieldProps {
   options: TestOptions;
   sims: Sim[];
   subscriptionId: number | null;
 }
 
-/** The circumstances that take a choice or text: the meeting, the SIM and the answers. */
-export function CircumstanceDetails(props: CircumstanceDetailsProps) {
+/** The environment values that take a choice or text: the meeting, the SIM and the answers. */
+export function EnvironmentDetails(props: EnvironmentDetailsProps) {
   const { form, options, sims, subscriptionId, onChange } = props;
   const { meeting, answers } = form;
 
