@@ -53,4 +53,5 @@ test("a short swipe neither deletes nor opens the rule", async ({ page }) => {
   await expect(async () => {
     await page.getByRole("switch", { name: "Block spam" }).uncheck({ timeout: 1000 });
   }).toPass({ timeout: 10_000 });
+  await expectFirstRules(page, ["Family always rings", "Block spam"]);
 });

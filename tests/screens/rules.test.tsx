@@ -1,9 +1,9 @@
-import { addDays } from "date-fns/addDays";
+import { millisecondsInDay } from "date-fns/constants";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { MAX_RULE_COUNT, SNACKBAR_TIMEOUT_MS } from "@/constants/limits";
 import { buildPermissions } from "@/dev/fakes/device-state";
-import { failWrites, returnToApp } from "@/tests/screens/support/app-commands";
+import { advanceClock, failWrites, returnToApp } from "@/tests/screens/support/app-commands";
 import {
   advanceTime,
   listStoredRules,
@@ -170,10 +170,11 @@ describe("banners", () => {
     expect(screen.getByText("30 days left in your trial")).toBeOnTheScreen();
   });
 
-  it("says that rules are paused once the trial has ended", async () => {
+  it("says that rules are paused when the trial ends in the background", async () => {
     const phone = await renderApp();
 
-    await returnToApp(phone, { fixedEpochMs: addDays(Date.now(), 31).getTime() });
+    advanceClock(phone, 31 * millisecondsInDay);
+    await returnToApp(phone);
 
     expect(await screen.findByText("Trial ended – rules paused")).toBeOnTheScreen();
   });

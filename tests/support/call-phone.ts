@@ -43,6 +43,9 @@ export function buildHideRule(conditions = [buildCondition("contactIs")]) {
   return buildOutgoingRule(conditions, "addHidePrefix", { name: "Hide my number" });
 }
 
+export const CONTACTS_ONLY_RULE = buildIncomingRule([buildCondition("notInContacts")], "reject");
+export const BLOCK_ALL_RULE = buildIncomingRule([buildCondition("anyCall")], "block");
+
 /** A fake phone that has Client A in its address book, and `rules` stored in the order given. */
 export async function setUpPhone({
   rules = [],

@@ -6,13 +6,12 @@ import {
   buildHideRule,
   buildIncomingRule,
   CLIENT_A_NUMBER,
+  CONTACTS_ONLY_RULE,
   installFakeTimers,
   runUntilSettled,
   setUpPhone,
   UNKNOWN_NUMBER,
 } from "@/tests/support/call-phone";
-
-const CONTACTS_ONLY_RULE = buildIncomingRule([buildCondition("notInContacts")], "reject");
 
 const FAULTS = {
   reject: () => Promise.reject(new Error("Injected rejection")),

@@ -1,16 +1,13 @@
 import { describe, expect, it, vi } from "vitest";
 
 import { setPermission } from "@/dev/fakes/device-state";
-import { buildCondition } from "@/tests/support/builders";
 import {
-  buildIncomingRule,
+  BLOCK_ALL_RULE,
+  CONTACTS_ONLY_RULE,
   installFakeTimers,
   setUpPhone,
   UNKNOWN_NUMBER,
 } from "@/tests/support/call-phone";
-
-const CONTACTS_ONLY_RULE = buildIncomingRule([buildCondition("notInContacts")], "reject");
-const BLOCK_ALL_RULE = buildIncomingRule([buildCondition("anyCall")], "block");
 
 installFakeTimers();
 

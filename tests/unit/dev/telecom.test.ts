@@ -1,9 +1,10 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { describe, expect, it } from "vitest";
 import { millisecondsInHour } from "date-fns/constants";
 
 import { waitForDelay } from "@/dev/fakes/delay";
 import { buildPermissions, createDevice } from "@/dev/fakes/device-state";
 import { createFakeTelecom } from "@/dev/fakes/telecom";
+import { installFakeTimers, runUntilSettled } from "@/tests/support/call-phone";
 
 const NUMBER = "+31612345678";
 const HIDE_RESPONSE = { action: "redirect", dialString: `#31#${NUMBER}`, subscriptionId: null };
@@ -26,13 +27,7 @@ function createPhone({ response, delayMs = 0, defaultResponse, state } = {}) {
   return { ...telecom, device, requests, statuses };
 }
 
-async function settleCall(pendingResult) {
-  await vi.runAllTimersAsync();
-  return pendingResult;
-}
-
-beforeEach(() => void vi.useFakeTimers());
-afterEach(() => void vi.useRealTimers());
+installFakeTimers();
 
 describe("an incoming call", () => {
   const block = { action: "block" };
@@ -42,25 +37,25 @@ describe("an incoming call", () => {
     [4_001, "rang"],
   ])("that is blocked after %i ms ends as %s", async (delayMs, status) => {
     const phone = createPhone({ response: block, delayMs });
-    expect(await settleCall(phone.receiveCall({ number: NUMBER }))).toMatchObject({ status });
+    expect(await runUntilSettled(phone.receiveCall({ number: NUMBER }))).toMatchObject({ status });
   });
 
   it("never reaches the app without the screening role", async () => {
     const phone = createPhone({ state: { permissions: buildPermissions(["callScreening"]) } });
-    await settleCall(phone.receiveCall({ number: NUMBER }));
+    await runUntilSettled(phone.receiveCall({ number: NUMBER }));
     expect(phone.requests).toEqual([]);
   });
 
   it("from a contact never reaches the app without the contacts permission", async () => {
     const contacts = [{ id: "mum", name: "Mum", numbers: ["06 1234 5678"], groupIds: [] }];
     const phone = createPhone({ state: { contacts, permissions: buildPermissions(["contacts"]) } });
-    await settleCall(phone.receiveCall({ number: NUMBER }));
+    await runUntilSettled(phone.receiveCall({ number: NUMBER }));
     expect(phone.requests).toEqual([]);
   });
 
   it("has no SIM before Android 12", async () => {
     const phone = createPhone({ state: { canDetectRingingSim: false } });
-    await settleCall(phone.receiveCall({ number: NUMBER, subscriptionId: 2 }));
+    await runUntilSettled(phone.receiveCall({ number: NUMBER, subscriptionId: 2 }));
     expect(phone.requests[0].subscriptionId).toBeNull();
   });
 
@@ -68,7 +63,7 @@ describe("an incoming call", () => {
     const direction = { ruleIds: ["rule"], activePeriods: [{ from: null, until: Date.now() }] };
     const ruleMirror = { incoming: direction, outgoing: direction, hiddenDialRewrites: [] };
     const phone = createPhone({ state: { ruleMirror } });
-    await settleCall(phone.receiveCall({ number: NUMBER }));
+    await runUntilSettled(phone.receiveCall({ number: NUMBER }));
     expect(phone.requests[0].bypassReason).toBe("noActiveRules");
   });
 
@@ -77,21 +72,21 @@ describe("an incoming call", () => {
     [2 * millisecondsInHour, "blocked"],
   ])("%i ms after an emergency call ends as %s", async (clockOffsetMs, status) => {
     const phone = createPhone({ response: block });
-    await settleCall(phone.placeCall({ number: "112" }));
+    await runUntilSettled(phone.placeCall({ number: "112" }));
     phone.device.setState({ clockOffsetMs });
-    expect(await settleCall(phone.receiveCall({ number: null }))).toMatchObject({ status });
+    expect(await runUntilSettled(phone.receiveCall({ number: null }))).toMatchObject({ status });
   });
 
   it("is ended by a late answer while it still rings", async () => {
     const phone = createPhone({ defaultResponse: block, response: block, delayMs: 6_000 });
-    const result = await settleCall(phone.receiveCall({ number: NUMBER }));
+    const result = await runUntilSettled(phone.receiveCall({ number: NUMBER }));
     expect(result.status).toBe("endedWhileRinging");
   });
 
   it("is not ended by a late answer after the caller hung up", async () => {
     const phone = createPhone({ defaultResponse: block, response: block, delayMs: 6_000 });
     setTimeout(phone.hangUp, 5_000);
-    expect((await settleCall(phone.receiveCall({ number: NUMBER }))).status).toBe("silenced");
+    expect((await runUntilSettled(phone.receiveCall({ number: NUMBER }))).status).toBe("silenced");
   });
 });
 
@@ -105,13 +100,13 @@ describe("an outgoing call", () => {
     ["1200", "1200"],
   ])("typed as %s is delivered as %s", async (number, deliveredNumber) => {
     const phone = createPhone({ response: { action: "proceed" } });
-    await settleCall(phone.placeCall({ number }));
+    await runUntilSettled(phone.placeCall({ number }));
     expect(phone.requests[0].number).toBe(deliveredNumber);
   });
 
   it("dials what was typed when it is not changed", async () => {
     const phone = createPhone({ response: { action: "proceed" } });
-    const result = await settleCall(phone.placeCall({ number: "#31#0612345678" }));
+    const result = await runUntilSettled(phone.placeCall({ number: "#31#0612345678" }));
     expect(result.dialedNumber).toBe("#31#0612345678");
   });
 
@@ -121,37 +116,37 @@ describe("an outgoing call", () => {
     ["is dropped 15 seconds after it was cancelled", 18_001, null],
   ])("%s", async (_name, delayMs, dialedNumber) => {
     const phone = createPhone({ response: HIDE_RESPONSE, delayMs });
-    const result = await settleCall(phone.placeCall({ number: "0612345678,123" }));
+    const result = await runUntilSettled(phone.placeCall({ number: "0612345678,123" }));
     expect(result.dialedNumber).toBe(dialedNumber);
   });
 
   it("cannot be placed again without the phone permission", async () => {
     const state = { permissions: buildPermissions(["phone"]) };
     const phone = createPhone({ response: HIDE_RESPONSE, delayMs: 4_000, state });
-    await settleCall(phone.placeCall({ number: NUMBER }));
+    await runUntilSettled(phone.placeCall({ number: NUMBER }));
     expect(phone.statuses).toEqual(["notPlaced"]);
   });
 
   it("is dropped when another call starts while it is pending", async () => {
     const phone = createPhone({ response: HIDE_RESPONSE, delayMs: 5_000 });
     setTimeout(() => phone.placeCall({ number: "0205550100" }), 4_000);
-    expect((await settleCall(phone.placeCall({ number: NUMBER }))).status).toBe("notPlaced");
+    expect((await runUntilSettled(phone.placeCall({ number: NUMBER }))).status).toBe("notPlaced");
   });
 
   it('can be placed hidden from "Call not placed"', async () => {
     const phone = createPhone();
-    await settleCall(phone.placeCall({ number: NUMBER }));
-    const result = await settleCall(phone.placeUnplacedCall("placedHidden"));
+    await runUntilSettled(phone.placeCall({ number: NUMBER }));
+    const result = await runUntilSettled(phone.placeUnplacedCall("placedHidden"));
     expect(result.dialedNumber).toBe(`#31#${NUMBER}`);
   });
 
   it("lets one redial use an unused redial token", async () => {
     const state = { keepsRedialToken: true };
     const phone = createPhone({ response: HIDE_RESPONSE, delayMs: 4_000, state });
-    await settleCall(phone.placeCall({ number: NUMBER }));
+    await runUntilSettled(phone.placeCall({ number: NUMBER }));
 
-    const redial = await settleCall(phone.placeCall({ number: NUMBER }));
-    await settleCall(phone.placeCall({ number: NUMBER }));
+    const redial = await runUntilSettled(phone.placeCall({ number: NUMBER }));
+    await runUntilSettled(phone.placeCall({ number: NUMBER }));
 
     expect(redial.dialedNumber).toBe(`#31#${NUMBER}`);
     expect(phone.requests).toHaveLength(2);

@@ -15,7 +15,7 @@ import { installFakeTimers, runUntilSettled } from "@/tests/support/call-phone";
 
 const SUMMARY = { id: "example", title: "Example", description: "", version: 1, ruleCount: 0 };
 
-const respondWith =
+const createResponder =
   (body, init = {}) =>
   async () =>
     new Response(body, init);
@@ -26,13 +26,16 @@ function downloadCatalogue(fetchPath, services = createFakePhone().services) {
 
 it.each([
   ["a network failure", () => Promise.reject(new TypeError("Network request failed"))],
-  ["status 500", respondWith("[]", { status: 500 })],
-  ["a captive portal's page", respondWith("<html>Sign in</html>")],
-  ["truncated JSON", respondWith('[{"id":')],
-  ["an object", respondWith("{}")],
-  ["only invalid items", respondWith("[1, 2]")],
-  ["an oversized body", respondWith(`[]${" ".repeat(1_000_000)}`)],
-  ["an oversized Content-Length", respondWith("[]", { headers: { "Content-Length": "1000001" } })],
+  ["status 500", createResponder("[]", { status: 500 })],
+  ["a captive portal's page", createResponder("<html>Sign in</html>")],
+  ["truncated JSON", createResponder('[{"id":')],
+  ["an object", createResponder("{}")],
+  ["only invalid items", createResponder("[1, 2]")],
+  ["an oversized body", createResponder(`[]${" ".repeat(1_000_000)}`)],
+  [
+    "an oversized Content-Length",
+    createResponder("[]", { headers: { "Content-Length": "1000001" } }),
+  ],
 ])("keeps the cached catalogue after %s", async (_, fetchPath) => {
   const { services } = createFakePhone();
   const download = await downloadResource(services, CATALOGUE_RESOURCE);
@@ -45,7 +48,7 @@ it.each([
 it("skips and counts an invalid or repeated catalogue item", async () => {
   const body = JSON.stringify([SUMMARY, { ...SUMMARY, id: "../health" }, SUMMARY]);
 
-  const { value } = await downloadCatalogue(respondWith(body));
+  const { value } = await downloadCatalogue(createResponder(body));
 
   expect(value).toEqual({ packs: [SUMMARY], invalidPackCount: 2 });
 });
@@ -67,7 +70,7 @@ it("rejects an arbitrary reply for a pack with the offline message", async () =>
   const { services } = createFakePhone();
   await fc.assert(
     fc.asyncProperty(fc.oneof(fc.string({ unit: "binary" }), fc.json()), async (body) => {
-      const packServer = { fetchPath: respondWith(body) };
+      const packServer = { fetchPath: createResponder(body) };
 
       const download = downloadResource({ ...services, packServer }, definePackResource("example"));
 
@@ -81,7 +84,7 @@ describe("the timeout", () => {
 
   it.each([
     ["the headers", () => new Promise(() => {})],
-    ["the body", respondWith(new ReadableStream())],
+    ["the body", createResponder(new ReadableStream())],
   ])("ends the wait for %s", async (_, fetchPath) => {
     const startedAt = Date.now();
 

@@ -12,7 +12,7 @@ import {
   UNKNOWN_NUMBER,
 } from "@/tests/support/call-phone";
 
-/** Ranges that carry wanted calls: banks, clinics, deliveries, toll-free lines and mobiles. */
+/** Ranges that carry legitimate calls: banks, clinics, deliveries, toll-free lines and mobiles. */
 const EXCLUDED_RANGES = [
   "+91*",
   "+56600*",

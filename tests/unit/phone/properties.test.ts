@@ -11,20 +11,25 @@ import { listCandidatePatterns, matchesPattern, parsePattern } from "@/lib/phone
 import { getNumberRegion, isInternationalNumber, isNumberFromRegion } from "@/lib/phone/region";
 import { listRegions } from "@/lib/phone/region-names";
 
-const RUNS = { numRuns: 3_000 };
-const region = fc.constantFrom(...listRegions().map((item) => item.region));
-const patternInput = fc.stringMatching(/^(\+|0|00|\+310|\+549|)\d{3,14}\*?$/);
+const PROPERTY_OPTIONS = { numRuns: 3_000 };
+const regionArbitrary = fc.constantFrom(...listRegions().map((item) => item.region));
+const patternArbitrary = fc.stringMatching(/^(\+|0|00|\+310|\+549|)\d{3,14}\*?$/);
 
 it("keeps a stored pattern when it is parsed again", () => {
   fc.assert(
-    fc.property(patternInput, region, region, (input, homeRegion, otherRegion) => {
-      const stored = parsePattern(input, homeRegion);
-      fc.pre(stored.isValid);
-      const importRegion = stored.normalized.startsWith("+") ? otherRegion : homeRegion;
+    fc.property(
+      patternArbitrary,
+      regionArbitrary,
+      regionArbitrary,
+      (input, homeRegion, otherRegion) => {
+        const stored = parsePattern(input, homeRegion);
+        fc.pre(stored.isValid);
+        const importRegion = stored.normalized.startsWith("+") ? otherRegion : homeRegion;
 
-      expect(parsePattern(stored.normalized, importRegion)).toEqual(stored);
-    }),
-    RUNS,
+        expect(parsePattern(stored.normalized, importRegion)).toEqual(stored);
+      },
+    ),
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -37,7 +42,7 @@ it("finds the same patterns by lookup as by a scan", () => {
 
       expect(found.sort()).toEqual(list.filter((item) => matchesPattern(item, number)).sort());
     }),
-    RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -55,7 +60,7 @@ it.each([
       expect(hidden.startsWith(prefix)).toBe(true);
       expect(addHidePrefix(hidden, secondPrefix, homeRegion)).toBe(hidden);
     }),
-    RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -81,9 +86,9 @@ it("accepts arbitrary text without throwing", () => {
   const longTexts = ["1", "1 ", "+", "\u0301"].map((part) => [part.repeat(500_000), "NL"]);
 
   fc.assert(
-    fc.property(text, region, (value, homeRegion) => {
+    fc.property(text, regionArbitrary, (value, homeRegion) => {
       for (const read of TEXT_FUNCTIONS) expect(() => read(value, homeRegion)).not.toThrow();
     }),
-    { ...RUNS, examples: longTexts },
+    { ...PROPERTY_OPTIONS, examples: longTexts },
   );
 });
