@@ -1,10 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useMemo } from "react";
 
+import { useRulesStore } from "@/hooks/use-stores";
 import { buildAllowRule, isAllowRuleDecisive } from "@/lib/history/caller";
 import { findDuplicateRule } from "@/lib/rules/fingerprint";
-
-import { useRulesStore } from "./use-stores";
 
 /** Puts an allow rule for `pattern` at the top, reusing an existing one instead of adding another. */
 export function useAlwaysAllow(pattern: string, callerName: string) {

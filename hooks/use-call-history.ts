@@ -1,8 +1,7 @@
 import { useEffect, useMemo } from "react";
 
+import { useHistoryStore } from "@/hooks/use-stores";
 import type { HistoryState } from "@/lib/history/types";
-
-import { useHistoryStore } from "./use-stores";
 
 /** The history store, which starts loading on first use. */
 export function useCallHistory(): HistoryState {

@@ -1,12 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
+import { DEVICE_QUERY_KEY } from "@/hooks/use-device-queries";
 import { useHomeRegion } from "@/hooks/use-stores";
 import { useServices } from "@/lib/services/context";
 import { getValueOrDefault } from "@/lib/services/reading";
 import { listCoveredContactNames, normalizeContacts } from "@/lib/spam/covered-contacts";
-
-import { DEVICE_QUERY_KEY } from "./use-device-queries";
 
 /** The address book with normalized numbers, which takes seconds to build when it is large. */
 export function useNormalizedContacts() {

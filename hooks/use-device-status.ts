@@ -1,11 +1,5 @@
 import { useMemo } from "react";
 
-import { listNamedContactIds } from "@/lib/calls/fact-readers";
-import type { RuleDefinition } from "@/lib/rules/types";
-import type { DeviceStatus } from "@/lib/rules/warnings";
-import { useServices } from "@/lib/services/context";
-import { getValueOrDefault, type Reading } from "@/lib/services/reading";
-
 import {
   useCalendars,
   useConnectedSsid,
@@ -13,7 +7,12 @@ import {
   usePermissionStatuses,
   useResolvedContactIds,
   useSims,
-} from "./use-device-queries";
+} from "@/hooks/use-device-queries";
+import { listNamedContactIds } from "@/lib/calls/fact-readers";
+import type { RuleDefinition } from "@/lib/rules/types";
+import type { DeviceStatus } from "@/lib/rules/warnings";
+import { useServices } from "@/lib/services/context";
+import { getValueOrDefault, type Reading } from "@/lib/services/reading";
 
 function mapNamesById<Item extends { name: string }>(
   reading: Reading<Item[]> | undefined,

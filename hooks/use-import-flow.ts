@@ -1,10 +1,9 @@
 import { useRef, useState } from "react";
 
+import { useImportCommands } from "@/hooks/use-stores";
 import { yieldToEventLoop } from "@/lib/event-loop";
 import type { ImportPlan, ParsedImport } from "@/lib/imports/types";
 import { getUserMessage } from "@/lib/user-error";
-
-import { useImportCommands } from "./use-stores";
 
 type ImportState =
   | { step: "loading" }

@@ -1,9 +1,8 @@
 import { useMemo } from "react";
 
+import { useSpamList } from "@/hooks/use-spam-list";
+import { useRulesStore } from "@/hooks/use-stores";
 import { getImportedPackIds } from "@/lib/packs/imported-packs";
-
-import { useSpamList } from "./use-spam-list";
-import { useRulesStore } from "./use-stores";
 
 /** The stored rules and spam entries, and the packs that they belong to. */
 export function useImportedPacks() {

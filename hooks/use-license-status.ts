@@ -1,7 +1,6 @@
+import { useCurrentTime } from "@/hooks/use-current-time";
+import { useLicenseStore, useSettingsStore } from "@/hooks/use-stores";
 import { getLicenseStatus, getTrialDaysLeft } from "@/lib/license/status";
-
-import { useCurrentTime } from "./use-current-time";
-import { useLicenseStore, useSettingsStore } from "./use-stores";
 
 export function useLicenseStatus() {
   const license = useLicenseStore((state) => state.license);

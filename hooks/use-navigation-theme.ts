@@ -1,7 +1,8 @@
 import { DefaultTheme, type Theme } from "@react-navigation/native";
 import { useMemo } from "react";
+
 import { PALETTES } from "@/constants/theme";
-import { useColors } from "./use-colors";
+import { useColors } from "@/hooks/use-colors";
 
 /** Gives the navigator the app's colors, which show behind a screen during a transition. */
 export function useNavigationTheme(): Theme {

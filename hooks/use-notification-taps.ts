@@ -1,8 +1,7 @@
 import { useEffect } from "react";
 
+import { useOpenRoute } from "@/hooks/use-open-route";
 import { useServices } from "@/lib/services/context";
-
-import { useOpenRoute } from "./use-open-route";
 
 export function useNotificationTaps(): void {
   const { notifications } = useServices();

@@ -1,10 +1,9 @@
 import { useCallback, useEffect, useState } from "react";
 
+import { useAppStores } from "@/hooks/use-stores";
 import { ignoreError } from "@/lib/ignore-error";
 import { useServices } from "@/lib/services/context";
 import { PERMISSION_NAMES } from "@/lib/services/permissions";
-
-import { useAppStores } from "./use-stores";
 
 /** Step 0 is the welcome, each permission has one step, and the last is the home country. */
 export const LAST_STEP_INDEX = PERMISSION_NAMES.length + 1;

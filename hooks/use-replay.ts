@@ -1,15 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { useHomeRegion } from "@/hooks/use-stores";
+import { useCallHistory } from "@/hooks/use-call-history";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { DEVICE_QUERY_KEY } from "@/hooks/use-device-queries";
+import { useHomeRegion, useRulesStore } from "@/hooks/use-stores";
 import { replayDraft, type ReplayResult } from "@/lib/preview/replay-draft";
 import { createRuleSchema } from "@/lib/rules/schema";
 import type { RuleDefinition } from "@/lib/rules/types";
 import { useServices } from "@/lib/services/context";
-
-import { useCallHistory } from "./use-call-history";
-import { useDebouncedValue } from "./use-debounced-value";
-import { DEVICE_QUERY_KEY } from "./use-device-queries";
-import { useRulesStore } from "./use-stores";
 
 const REPLAY_DELAY_MS = 300;
 

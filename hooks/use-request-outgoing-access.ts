@@ -1,8 +1,7 @@
+import { useRequestPermission } from "@/hooks/use-request-permission";
 import { listMissingPermissions } from "@/lib/rules/required-permissions";
 import type { RuleDefinition } from "@/lib/rules/types";
 import { useServices } from "@/lib/services/context";
-
-import { useRequestPermission } from "./use-request-permission";
 
 /** Returns a function that asks for what every outgoing rule needs. It ignores an incoming rule. */
 export function useRequestOutgoingAccess() {

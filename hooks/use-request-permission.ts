@@ -1,10 +1,9 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { createContext, useContext } from "react";
 
+import { DEVICE_QUERY_KEY } from "@/hooks/use-device-queries";
 import { useServices } from "@/lib/services/context";
 import type { PermissionName, PermissionStatus } from "@/lib/services/permissions";
-
-import { DEVICE_QUERY_KEY } from "./use-device-queries";
 
 /** Shows the background location disclosure, and resolves with whether the user accepted it. */
 export const LocationDisclosureContext = createContext(async () => false);

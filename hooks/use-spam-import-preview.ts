@@ -1,14 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { useHomeRegion } from "@/hooks/use-stores";
+import { useHomeRegion, useImportCommands } from "@/hooks/use-stores";
 import { yieldToEventLoop } from "@/lib/event-loop";
 import { useServices } from "@/lib/services/context";
 import { createImportPreview, readListText } from "@/lib/spam/import-preview";
 import { parseSpamListFileInChunks } from "@/lib/spam/list-file";
 import { getTimestamp } from "@/lib/storage/store-services";
-
-import { useImportCommands } from "./use-stores";
 
 export type ListSource = { type: "file" } | { type: "text"; text: string };
 

@@ -1,8 +1,7 @@
 import { useEffect } from "react";
 
+import { useSpamStore } from "@/hooks/use-stores";
 import type { SpamState } from "@/lib/spam/types";
-
-import { useSpamStore } from "./use-stores";
 
 /** The spam store, which starts loading on first use. */
 export function useSpamList(): SpamState {

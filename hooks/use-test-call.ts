@@ -1,10 +1,9 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
+import { DEVICE_QUERY_KEY } from "@/hooks/use-device-queries";
 import { testCall } from "@/lib/preview/test-call";
 import { buildTestInput, type TestForm } from "@/lib/preview/test-form";
 import { useServices } from "@/lib/services/context";
-
-import { DEVICE_QUERY_KEY } from "./use-device-queries";
 
 /** The event that the call in `form` would log. It follows the form, and permission changes. */
 export function useTestCall(form: TestForm, subscriptionId: number | null) {

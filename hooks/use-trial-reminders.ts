@@ -1,10 +1,9 @@
 import { useEffect } from "react";
 
+import { useLicenseStore, useSettingsStore } from "@/hooks/use-stores";
 import { ignoreError } from "@/lib/ignore-error";
 import { syncTrialReminders } from "@/lib/license/reminders";
 import { useServices } from "@/lib/services/context";
-
-import { useLicenseStore, useSettingsStore } from "./use-stores";
 
 export function useTrialReminders(): void {
   const services = useServices();

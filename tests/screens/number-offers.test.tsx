@@ -1,7 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
-import { returnToApp } from "@/tests/screens/support/app-commands";
-import { pressControl } from "@/tests/screens/support/app-commands";
+import { pressControl, returnToApp } from "@/tests/screens/support/app-commands";
 import { renderApp } from "@/tests/screens/support/render-app";
 
 const NATIONAL_NUMBER = "0612345678";

@@ -3,12 +3,14 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { MAX_RULE_COUNT, SNACKBAR_TIMEOUT_MS } from "@/constants/limits";
 import { buildPermissions } from "@/dev/fakes/device-state";
-import { advanceClock, failWrites, returnToApp } from "@/tests/screens/support/app-commands";
 import {
+  advanceClock,
   advanceTime,
+  failWrites,
   listStoredRules,
   pressAndWait,
   pressButton,
+  returnToApp,
 } from "@/tests/screens/support/app-commands";
 import { renderApp } from "@/tests/screens/support/render-app";
 import { renderWithRules } from "@/tests/screens/support/render-with-rules";

@@ -1,7 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
-import { returnToApp } from "@/tests/screens/support/app-commands";
-import { pressControl } from "@/tests/screens/support/app-commands";
+import { pressControl, returnToApp } from "@/tests/screens/support/app-commands";
 import { renderApp } from "@/tests/screens/support/render-app";
 
 it("offers a copied national number with the home country code", async () => {

@@ -2,8 +2,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { seedRules } from "@/dev/seed-data";
-import { advanceClock } from "@/tests/screens/support/app-commands";
-import { pressControl } from "@/tests/screens/support/app-commands";
+import { advanceClock, pressControl } from "@/tests/screens/support/app-commands";
 import { renderApp } from "@/tests/screens/support/render-app";
 import { buildRuleDefinition } from "@/tests/support/builders";
 

@@ -3,9 +3,9 @@ import { act, screen } from "expo-router/testing-library";
 
 import { remapContactId } from "@/dev/fakes/contacts";
 import { buildPermissions } from "@/dev/fakes/device-state";
-import { failWrites } from "@/tests/screens/support/app-commands";
 import {
   enterText,
+  failWrites,
   listStoredRules,
   pressAndWait,
   pressButton,

@@ -3,8 +3,12 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { buildPermissions } from "@/dev/fakes/device-state";
 import { LAST_STEP_INDEX } from "@/hooks/use-onboarding-step";
 import { PERMISSION_NAMES } from "@/lib/services/permissions";
-import { failWrites, getSettings, returnToApp } from "@/tests/screens/support/app-commands";
-import { pressControl } from "@/tests/screens/support/app-commands";
+import {
+  failWrites,
+  getSettings,
+  pressControl,
+  returnToApp,
+} from "@/tests/screens/support/app-commands";
 import { renderApp } from "@/tests/screens/support/render-app";
 
 const CONTACTS_STEP_INDEX = 3;

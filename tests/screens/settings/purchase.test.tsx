@@ -4,8 +4,13 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { buildPermissions } from "@/dev/fakes/device-state";
 import { DEV_UNLOCK_CODE } from "@/dev/keys/unlock";
 import { SLOW_PURCHASE_MS } from "@/lib/license/purchase-store";
-import { advanceClock, failWrites, returnToApp } from "@/tests/screens/support/app-commands";
-import { advanceTime, pressControl } from "@/tests/screens/support/app-commands";
+import {
+  advanceClock,
+  advanceTime,
+  failWrites,
+  pressControl,
+  returnToApp,
+} from "@/tests/screens/support/app-commands";
 import { renderApp } from "@/tests/screens/support/render-app";
 
 const renderPurchase = (device = {}, services = {}) =>

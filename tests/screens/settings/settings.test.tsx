@@ -4,8 +4,12 @@ import { screen } from "expo-router/testing-library";
 import { buildPermissions } from "@/dev/fakes/device-state";
 import { seedRules } from "@/dev/seed-data";
 import { GUIDE_PAGES } from "@/lib/guide/catalog";
-import { failWrites, getSettings, returnToApp } from "@/tests/screens/support/app-commands";
-import { pressControl } from "@/tests/screens/support/app-commands";
+import {
+  failWrites,
+  getSettings,
+  pressControl,
+  returnToApp,
+} from "@/tests/screens/support/app-commands";
 import { renderApp } from "@/tests/screens/support/render-app";
 import { buildCallEvent, buildCondition, buildRuleDefinition } from "@/tests/support/builders";
 
