@@ -5,7 +5,7 @@ interface OutcomeAppearance extends TileAppearance {
   label: string;
 }
 
-export const OUTCOME_APPEARANCES: Record<CallOutcome, OutcomeAppearance> = {
+const OUTCOME_APPEARANCES: Record<CallOutcome, OutcomeAppearance> = {
   allowed: { label: "Allowed", icon: "check-circle", tone: "success" },
   blocked: { label: "Blocked", icon: "block", tone: "danger" },
   rejected: { label: "Rejected", icon: "call-end", tone: "warning" },

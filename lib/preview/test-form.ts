@@ -39,7 +39,7 @@ export function getWeekTime(epochMs: number): WeekTime {
 }
 
 /** The time on the nearest such weekday, today included. */
-export function resolveWeekTime({ dayOfWeek, time }: WeekTime, currentEpochMs: number): number {
+function resolveWeekTime({ dayOfWeek, time }: WeekTime, currentEpochMs: number): number {
   const dayCount = (dayOfWeek - getISODay(currentEpochMs) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const [hours = 0, minutes = 0] = time.split(":").map(Number);
   return addDays(currentEpochMs, dayCount).setHours(hours, minutes, 0, 0);

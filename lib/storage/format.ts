@@ -1,6 +1,6 @@
 import { NewerFormatError } from "./errors";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** A UTF-16 unit takes at most 3 bytes in UTF-8, which keeps every row below 1 MB. */
 const MAX_ROW_LENGTH = 300_000;

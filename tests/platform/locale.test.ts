@@ -1,10 +1,10 @@
+import { nativeModule } from "./native-call-control";
+
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { getCalendars, getLocales } from "expo-localization";
 
 import { getDefaultRegion } from "@/lib/platform/locale";
 import { timePicker } from "@/lib/platform/time-picker";
-
-import { nativeModule } from "./native-call-control";
 
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 jest.mock("@react-native-community/datetimepicker", () => ({

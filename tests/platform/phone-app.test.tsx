@@ -1,17 +1,13 @@
+import { nativeModule } from "./native-call-control";
+
 import { getMockContext, render, screen } from "expo-router/testing-library";
 import { hide } from "expo-splash-screen";
 
 import { completeOnboarding } from "@/dev/seed-data";
 import { services } from "@/lib/platform/services";
 import { createUnavailableReading } from "@/lib/services/reading";
-import {
-  advanceTime,
-  addAction,
-  addCondition,
-  pressButton,
-} from "@/tests/screens/support/editor-commands";
-
-import { nativeModule } from "./native-call-control";
+import { advanceTime, pressButton } from "@/tests/screens/support/app-commands";
+import { addAction, addCondition } from "@/tests/screens/support/editor-commands";
 
 jest.mock("expo-notifications", () => ({
   ...require("./fake-expo-notifications"),

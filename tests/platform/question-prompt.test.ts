@@ -1,3 +1,5 @@
+import { nativeModule } from "./native-call-control";
+
 import { dismissStaleQuestions, questionPrompt } from "@/lib/platform/question-prompt";
 
 import {
@@ -7,7 +9,6 @@ import {
   setNotificationChannelAsync,
   system,
 } from "./fake-expo-notifications";
-import { nativeModule } from "./native-call-control";
 
 jest.mock("expo-notifications", () => require("./fake-expo-notifications"));
 

@@ -1,4 +1,5 @@
 import { screen, within } from "@testing-library/react-native";
+import { Modal } from "react-native";
 
 import { buildPermissions } from "@/dev/fakes/device-state";
 import { pressButton } from "@/tests/screens/support/app-commands";
@@ -38,7 +39,8 @@ describe("a permission request that rejects", () => {
 
     await pressButton("Allow");
 
-    expect(within(screen.getByLabelText("Group")).getByText(ERROR_MESSAGE)).toBeOnTheScreen();
+    const sheet = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+    expect(within(sheet).getByText(ERROR_MESSAGE)).toBeOnTheScreen();
   });
 
   it("shows a message from the list of actions", async () => {

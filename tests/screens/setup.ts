@@ -5,3 +5,12 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/lib/modu
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+
+/** From react-native-modal and react-native-draggable-flatlist. Every other warning is printed. */
+const LIBRARY_WARNINGS =
+  /^InteractionManager has been deprecated|is using an outdated JSX transform/;
+
+const printWarning = console.warn;
+console.warn = (message, ...values) => {
+  if (!LIBRARY_WARNINGS.test(String(message))) printWarning(message, ...values);
+};
