@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { isPlacedFirst } from "@/lib/rules/placement";
+import { shouldInsertFirst } from "@/lib/rules/default-priority";
 import { buildAction, buildCondition, buildRuleDefinition } from "@/tests/support/builders";
 
 function buildOutgoingDefinition(condition, actionType) {
@@ -13,22 +13,26 @@ function buildOutgoingDefinition(condition, actionType) {
 
 describe("a new outgoing rule", () => {
   it.each(["contactIs", "inGroup"])("goes first when it chooses a SIM by %s", (type) => {
-    expect(isPlacedFirst(buildOutgoingDefinition(buildCondition(type), "chooseSim"))).toBe(true);
+    expect(shouldInsertFirst(buildOutgoingDefinition(buildCondition(type), "chooseSim"))).toBe(
+      true,
+    );
   });
 
   it("goes last when it chooses a SIM by Wi-Fi network", () => {
     const condition = buildCondition("wifiConnected");
 
-    expect(isPlacedFirst(buildOutgoingDefinition(condition, "chooseSim"))).toBe(false);
+    expect(shouldInsertFirst(buildOutgoingDefinition(condition, "chooseSim"))).toBe(false);
   });
 
   it("goes last when it chooses a SIM for everyone outside a group", () => {
     const condition = buildCondition("inGroup", { negate: true });
 
-    expect(isPlacedFirst(buildOutgoingDefinition(condition, "chooseSim"))).toBe(false);
+    expect(shouldInsertFirst(buildOutgoingDefinition(condition, "chooseSim"))).toBe(false);
   });
 
   it.each(["addHidePrefix", "allow"])("goes last with the action %s for a contact", (type) => {
-    expect(isPlacedFirst(buildOutgoingDefinition(buildCondition("contactIs"), type))).toBe(false);
+    expect(shouldInsertFirst(buildOutgoingDefinition(buildCondition("contactIs"), type))).toBe(
+      false,
+    );
   });
 });
