@@ -1,5 +1,4 @@
 import { readFileSync, rmSync } from "node:fs";
-
 import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
 
 import { createFakePhone } from "@/dev/fakes/phone";
@@ -152,13 +151,14 @@ describe("the headless task with a question", () => {
 });
 
 describe("the headless task with a module that throws while loading", () => {
-  it.each(["/lib/calls/handle-call.ts", "/lib/storage/database.ts", "/lib/phone/library.ts"])(
-    "finishes the call before the failure of %s ends the process",
-    async (failingModulePath) => {
-      const { callControl, reportException } = await runSpamCall({ failingModulePath });
+  it.each([
+    "/lib/calls/handle-call.ts",
+    "/lib/storage/database.ts",
+    "/lib/phone/libphonenumber.ts",
+  ])("finishes the call before the failure of %s ends the process", async (failingModulePath) => {
+    const { callControl, reportException } = await runSpamCall({ failingModulePath });
 
-      expect(callControl.finishCall).toHaveBeenCalledWith("request-1");
-      expect(callControl.finishCall).toHaveBeenCalledBefore(reportException);
-    },
-  );
+    expect(callControl.finishCall).toHaveBeenCalledWith("request-1");
+    expect(callControl.finishCall).toHaveBeenCalledBefore(reportException);
+  });
 });
