@@ -75,7 +75,7 @@ export function createResult(
   { status, elapsedMs }: ResponseReceipt,
   heldDefaults: DecidedCall | null,
 ): CallResult {
-  const decisionTimeMs = heldDefaults || decided.exemption ? null : elapsedMs;
+  const decisionTimeMs = decided.exemption ? null : elapsedMs;
   const applied = { ...createAppliedResult(decided, response), decisionTimeMs };
   // A redirect needs a SIM, so without one the call is cancelled and placed again even on time.
   const lacksSim =

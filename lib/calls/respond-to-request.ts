@@ -1,3 +1,4 @@
+import { mayHaveLostPrefixSymbols } from "@/lib/phone/typed-prefix";
 import { type CallContext, NO_ANSWER } from "@/lib/rules/engine/call-context";
 import { FactCache } from "@/lib/rules/engine/facts";
 import type { CallRequest } from "@/lib/services/call-control";
@@ -36,6 +37,8 @@ function isSafeToSend(decided: DecidedCall | null): boolean {
 }
 
 async function canPromptUser(decided: DecidedCall, services: CallServices): Promise<boolean> {
+  // A question places the call again, which would drop a typed prefix that could not be restored.
+  if (mayHaveLostPrefixSymbols(decided.context.call.dialString)) return false;
   // The prompt names the contact if the lookup returns in time; the question does not wait for it.
   void decided.context.facts.load("contacts");
   return services.questionPrompt.canShow();

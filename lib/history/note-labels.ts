@@ -1,3 +1,4 @@
+import type { GuidePage } from "@/lib/guide/types";
 import type { CallDirection } from "@/lib/services/call-control";
 
 import type { CallEvent, CallNote } from "./types";
@@ -8,6 +9,8 @@ export interface NoteText {
   explanation: string;
   /** True when the call did not go as the rules asked. */
   isProblem: boolean;
+  /** The Guide page that says what to do about it. */
+  guideSlug?: GuidePage["slug"];
 }
 
 const TIMEOUT_EXPLANATIONS: Record<CallDirection, string> = {
@@ -20,16 +23,19 @@ const NOTE_TEXTS: Record<Exclude<CallNote, "timeout">, NoteText> = {
     label: "SIM unavailable",
     explanation: "The chosen SIM was off or missing, so the default SIM was used.",
     isProblem: true,
+    guideSlug: "actions",
   },
   notPlaced: {
     label: "Didn’t go out",
     explanation: "Ringrule held this call and couldn’t place it again. Nobody was called.",
     isProblem: true,
+    guideSlug: "battery",
   },
   answeredLate: {
     label: "Answered late",
     explanation: "The call had already come through when the question was settled.",
     isProblem: true,
+    guideSlug: "conditions",
   },
   emergency: {
     label: "Emergency call",
@@ -50,6 +56,7 @@ const NOTE_TEXTS: Record<Exclude<CallNote, "timeout">, NoteText> = {
     label: "Trial ended",
     explanation: "Rules don’t run after the trial until you unlock Ringrule.",
     isProblem: true,
+    guideSlug: "trial",
   },
   paused: {
     label: "Rules paused",
@@ -71,7 +78,12 @@ const NOTE_TEXTS: Record<Exclude<CallNote, "timeout">, NoteText> = {
 export function describeNotes({ notes, direction }: CallEvent): NoteText[] {
   return notes.map((note) =>
     note === "timeout"
-      ? { label: "Timeout", explanation: TIMEOUT_EXPLANATIONS[direction], isProblem: true }
+      ? {
+          label: "Timeout",
+          explanation: TIMEOUT_EXPLANATIONS[direction],
+          isProblem: true,
+          guideSlug: "battery",
+        }
       : NOTE_TEXTS[note],
   );
 }

@@ -51,7 +51,7 @@ export interface CallEvent {
   dialedNumber: string | null;
   verificationStatus: VerificationStatus;
   environment: RecordedEnvironment;
-  /** From the call's arrival to the response; null when no rule ran or a question was asked. */
+  /** From the call's arrival to the response, questions included. Null if no rule decided. */
   decisionTimeMs: number | null;
 }
 

@@ -8,7 +8,19 @@ import { type DeviceTargets, getTargetReference, type TargetKind } from "./targe
 import type { Rule } from "./types";
 
 export const SIM_CHOICE_UNSUPPORTED_MESSAGE = "Choosing a SIM needs Android 11 or later";
-export const RINGING_SIM_UNSUPPORTED_MESSAGE = "Telling which SIM rings needs Android 12 or later";
+
+type SimCapabilities = Pick<DeviceStatus, "canChooseSim" | "canDetectRingingSim">;
+
+/** Why this Android version cannot tell the SIM of a call, or null when it can. */
+export function findSimDetectionLimit(
+  direction: Rule["direction"],
+  { canChooseSim, canDetectRingingSim }: SimCapabilities,
+): string | null {
+  if (direction === "incoming") {
+    return canDetectRingingSim ? null : "Telling which SIM rings needs Android 12 or later";
+  }
+  return canChooseSim ? null : "Telling which SIM you call on needs Android 11 or later";
+}
 
 /** What the warning's button does: request a permission, or open location settings or the editor. */
 export type WarningRemedy = PermissionName | "locationSettings" | "editor";
@@ -51,11 +63,9 @@ function listVersionWarnings(rule: Rule, device: DeviceStatus): RuleWarning[] {
   if (choosesSim && !device.canChooseSim) {
     return [{ message: SIM_CHOICE_UNSUPPORTED_MESSAGE, remedy: null }];
   }
-  const readsRingingSim =
-    rule.direction === "incoming" && rule.conditions.some(({ type }) => type === "simIs");
-  return readsRingingSim && !device.canDetectRingingSim
-    ? [{ message: RINGING_SIM_UNSUPPORTED_MESSAGE, remedy: null }]
-    : [];
+  const readsSim = rule.conditions.some(({ type }) => type === "simIs");
+  const message = readsSim ? findSimDetectionLimit(rule.direction, device) : null;
+  return message === null ? [] : [{ message, remedy: null }];
 }
 
 function listTargetWarnings(rule: Rule, targets: DeviceTargets): RuleWarning[] {

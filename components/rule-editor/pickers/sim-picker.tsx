@@ -3,7 +3,7 @@ import { Banner, EmptyState, GroupedCard, SelectableRow } from "@/components/ui"
 import { useSims } from "@/hooks/use-device-queries";
 import { formatSimName } from "@/lib/rules/condition-labels";
 import { NO_SUBSCRIPTION_ID } from "@/lib/rules/draft-defaults";
-import { RINGING_SIM_UNSUPPORTED_MESSAGE } from "@/lib/rules/warnings";
+import { findSimDetectionLimit } from "@/lib/rules/warnings";
 import { useServices } from "@/lib/services/context";
 
 import type { PickerProps } from "./types";
@@ -72,12 +72,17 @@ export function SimList({ selection, onSelect }: SimListProps) {
 }
 
 export function SimPicker({ condition, direction, onChange }: PickerProps<"simIs">) {
-  const { canDetectRingingSim } = useServices().sims.getCapabilities();
+  const versionLimit = findSimDetectionLimit(direction, useServices().sims.getCapabilities());
 
   return (
     <>
-      {direction === "incoming" && !canDetectRingingSim && (
-        <Banner tone="warning" icon="warning" message={RINGING_SIM_UNSUPPORTED_MESSAGE} />
+      {versionLimit !== null && <Banner tone="warning" icon="warning" message={versionLimit} />}
+      {versionLimit === null && direction === "outgoing" && (
+        <Banner
+          tone="neutral"
+          icon="info"
+          message="Needs a default SIM for calls. With “Ask every time”, Android doesn’t tell Ringrule which SIM you pick."
+        />
       )}
       <SimList
         selection={condition}

@@ -48,7 +48,8 @@ export function createOutgoingCalls(device: Device, runTask: RunTask) {
       {
         direction: "outgoing",
         number,
-        subscriptionId,
+        // Android 10 cannot map a phone account to its SIM.
+        subscriptionId: device.getState().canChooseSim ? subscriptionId : null,
         verificationStatus: "notVerified",
         bypassReason,
       },

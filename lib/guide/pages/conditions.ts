@@ -57,7 +57,8 @@ const CONDITION_TEXTS: Record<ConditionType, readonly string[]> = {
     "Android doesn’t let apps list your saved networks. Pick the current one or one from another rule, or type the name exactly.",
   ],
   simIs: [
-    "True when the call is on the SIM you choose. For incoming calls this needs Android 12. When Android doesn’t say which SIM it is, the condition is false.",
+    "True when the call is on the SIM you choose. This needs Android 12 for incoming calls and Android 11 for outgoing ones. A rule that hides your number on a SIM also hides it when another rule moves the call to that SIM.",
+    "When Android doesn’t say which SIM it is, the condition is false. That includes calls you place while your phone’s SIM for calls is “Ask every time”, so set a default SIM.",
   ],
   question: [
     "Shows a notification with your question and Yes and No buttons. You’re asked last, and only when your answer can still decide the rule. All questions on one call share 10 seconds; then the default answer applies.",

@@ -4,7 +4,7 @@ import { getValueOrDefault } from "@/lib/services/reading";
 
 import type { CallContext } from "./call-context";
 import type { RuleEvaluation } from "./evaluate-rule";
-import type { Resolution, RuleAction } from "./resolve-actions";
+import { findActiveSim, type Resolution, type RuleAction } from "./resolve-actions";
 
 export interface Decision {
   outcome: CallOutcome;
@@ -50,11 +50,6 @@ function selectOutcome(resolution: Resolution, simChange: RuleAction | undefined
   return createSelection("allowed", [allow]);
 }
 
-async function isSimActive(subscriptionId: number, { facts }: CallContext): Promise<boolean> {
-  const sims = getValueOrDefault(await facts.load("sims"), []);
-  return sims.some((sim) => sim.subscriptionId === subscriptionId);
-}
-
 function usesSpamEntry({ results }: RuleEvaluation): boolean {
   return results.some(
     ({ condition, isTrue }) => condition.type === "inSpamList" && isTrue && !condition.negate,
@@ -72,7 +67,7 @@ export async function createDecision(
   context: CallContext,
 ): Promise<Decision> {
   const { stop, silence, hide, allow, sim } = resolution;
-  const activeSim = sim && (await isSimActive(sim.subscriptionId, context)) ? sim : undefined;
+  const activeSim = await findActiveSim(resolution, context);
   const isSimSelected = activeSim?.subscriptionId === context.call.subscriptionId;
   const simChange = isSimSelected ? undefined : activeSim;
 

@@ -4,6 +4,7 @@ import type { Rule } from "@/lib/rules/types";
 import type { CallContext } from "./call-context";
 import { createDecision, type Decision } from "./decision";
 import { evaluateRule, type RuleEvaluation } from "./evaluate-rule";
+import { recheckHideRules } from "./recheck-hide-rules";
 import { addAction, canActionTakeEffect, type Resolution } from "./resolve-actions";
 
 /** The user is not asked about a rule whose every action an earlier rule has overridden. */
@@ -34,5 +35,7 @@ export async function evaluateRules(
     if (resolution.stop || rule.stopAfterMatch) break;
   }
 
-  return createDecision(resolution, evaluations, activeRules.length - evaluations.length, context);
+  const final = await recheckHideRules(resolution, evaluations, context);
+  const skippedRuleCount = activeRules.length - evaluations.length;
+  return createDecision(final.resolution, final.evaluations, skippedRuleCount, context);
 }

@@ -1,4 +1,5 @@
 import type { Action, ActionDefinition, Rule } from "@/lib/rules/types";
+import { getValueOrDefault } from "@/lib/services/reading";
 
 import type { CallContext } from "./call-context";
 
@@ -66,4 +67,14 @@ export async function addAction(
     case "logOnly":
       return resolution;
   }
+}
+
+/** The chosen SIM, unless it is absent or off. */
+export async function findActiveSim(
+  { sim }: Resolution,
+  { facts }: CallContext,
+): Promise<Resolution["sim"]> {
+  if (!sim) return undefined;
+  const sims = getValueOrDefault(await facts.load("sims"), []);
+  return sims.some(({ subscriptionId }) => subscriptionId === sim.subscriptionId) ? sim : undefined;
 }

@@ -12,7 +12,7 @@ import {
 } from "@/tests/screens/support/history-fixtures";
 import { renderApp, type RenderAppOptions } from "@/tests/screens/support/render-app";
 import { submitNewEntry } from "@/tests/screens/support/spam-commands";
-import { buildCondition } from "@/tests/support/builders";
+import { buildCallEvent, buildCondition } from "@/tests/support/builders";
 
 describe("Call details", () => {
   async function openIncomingCall(
@@ -26,6 +26,18 @@ describe("Call details", () => {
     await screen.findByText("Why");
     return phone;
   }
+
+  it("links a timeout to the Guide's page on battery savers", async () => {
+    await renderApp({
+      route: "/call/late-call",
+      seed: ({ services }) =>
+        services.database.appendEvents([buildCallEvent({ id: "late-call", notes: ["timeout"] })]),
+    });
+
+    await pressButton("Help");
+
+    expect(screen).toHavePathname("/guide/battery");
+  });
 
   it("explains a condition that could not be read", async () => {
     await openIncomingCall(UNKNOWN_NUMBER, [buildRejectRule(buildCondition("calendarBusy"))], {

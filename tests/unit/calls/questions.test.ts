@@ -64,6 +64,12 @@ describe("an outgoing question", () => {
     expect((await placeCall("#31#0612345678")).dialedNumber).toBe("#31#+31612345678");
   });
 
+  it("is not asked when a typed prefix cannot be restored", async () => {
+    const { placeCall } = await setUpPhone({ rules });
+
+    expect((await placeCall("#31#18888")).dialedNumber).toBe("#31#18888");
+  });
+
   it("removes the prompt when it times out", async () => {
     const { phone, placeCall } = await setUpPhone({ rules });
 

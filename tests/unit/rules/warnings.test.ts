@@ -65,6 +65,14 @@ describe("listRuleWarnings", () => {
     expect(listMessages(rule, { canDetectRingingSim: false })).toEqual(expected);
   });
 
+  it("warns that Android 10 cannot tell the SIM of an outgoing call", () => {
+    const rule = buildRule({ direction: "outgoing", conditions: [buildCondition("simIs")] });
+
+    expect(listMessages(rule, { canChooseSim: false })).toEqual([
+      "Telling which SIM you call on needs Android 11 or later",
+    ]);
+  });
+
   it("reports only the review for a rule with another phone's ids", () => {
     const rule = buildRule({ conditions: [buildCondition("inGroup")], needsReview: true });
 
