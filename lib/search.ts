@@ -1,6 +1,6 @@
 import { foldToAscii, isNumeric, removeSeparators } from "@/lib/phone/characters";
 import { normalizePhoneNumber } from "@/lib/phone/normalize";
-import { coversPattern } from "@/lib/phone/pattern";
+import { listCandidatePatterns } from "@/lib/phone/pattern";
 import { normalizeRangePrefix } from "@/lib/phone/range-prefix";
 import type { RegionCode } from "@/lib/phone/region";
 import { foldText, listSearchWords } from "@/lib/text";
@@ -30,8 +30,9 @@ function createNumberMatcher(query: string, homeRegion: RegionCode): (number: st
 
   const wholeNumber = normalizePhoneNumber(digits, homeRegion);
   const prefix = normalizeRangePrefix(digits, homeRegion) ?? digits;
+  const coveringPatterns = new Set(listCandidatePatterns(wholeNumber));
   return (number) =>
-    number.includes(digits) || number.startsWith(prefix) || coversPattern(number, wholeNumber);
+    number.includes(digits) || number.startsWith(prefix) || coveringPatterns.has(number);
 }
 
 /**

@@ -1,6 +1,7 @@
 /** "5,000". */
 export function formatInteger(value: number): string {
-  return value.toLocaleString("en-US");
+  // toLocaleString builds a formatter on each call, which is slow for every row of a list.
+  return value < 1_000 ? String(value) : value.toLocaleString("en-US");
 }
 
 /** "1 rule", "5,000 entries". */
