@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import type { FlatList } from "react-native";
 
-import { LONG_LIST_PROPS } from "@/constants/lists";
-
+/** Enough to fill the screen between a search field and the keyboard. */
+const TYPING_ROW_COUNT = 7;
 const REMAINING_ROWS_DELAY_MS = 100;
 
 /** New results then update the mounted rows in place, which is cheaper than replacing them. */
@@ -10,7 +10,7 @@ const getIndexKey = (_item: unknown, index: number) => String(index);
 
 /**
  * `FlatList` props for the results of a search. When `query` changes, the list returns to its top
- * and draws one screen of rows. The rest of its window follows when typing pauses.
+ * and draws the rows above the keyboard. The rest of its window follows when typing pauses.
  */
 export function useResultList<Item>(items: readonly Item[], query: string) {
   const ref = useRef<FlatList<Item>>(null);
@@ -23,6 +23,6 @@ export function useResultList<Item>(items: readonly Item[], query: string) {
     return () => clearTimeout(timer);
   }, [query, renderedQuery]);
 
-  const data = query === renderedQuery ? items : items.slice(0, LONG_LIST_PROPS.initialNumToRender);
+  const data = query === renderedQuery ? items : items.slice(0, TYPING_ROW_COUNT);
   return { ref, data, keyExtractor: getIndexKey };
 }
