@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from "react";
 import type { FlatList } from "react-native";
 
 /** Enough to fill the screen between a search field and the keyboard. */
-const TYPING_ROW_COUNT = 7;
-const REMAINING_ROWS_DELAY_MS = 100;
+export const TYPING_ROW_COUNT = 7;
+export const REMAINING_ROWS_DELAY_MS = 100;
 
 /** New results then update the mounted rows in place, which is cheaper than replacing them. */
 const getIndexKey = (_item: unknown, index: number) => String(index);

@@ -4,7 +4,8 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { EmptyState, LoadingState, SectionLabel } from "@/components/ui";
 import { LONG_LIST_PROPS } from "@/constants/lists";
-import { useResultList } from "@/hooks/use-result-list";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { REMAINING_ROWS_DELAY_MS, TYPING_ROW_COUNT, useResultList } from "@/hooks/use-result-list";
 import { useSearch } from "@/hooks/use-search";
 import { type DayHeader, insertDayHeaders } from "@/lib/history/days";
 import { filterEvents, getEventSearchFields, type HistoryFilter } from "@/lib/history/filters";
@@ -15,7 +16,7 @@ import { HistoryFilters } from "./history-filters";
 import { HistoryRow } from "./history-row";
 import { SevenDayCard } from "./seven-day-card";
 
-/** The list grows by this many calls as it scrolls, so that a keystroke stops searching early. */
+/** The list grows by this many calls as it scrolls, so that a search can stop early. */
 const PAGE_SIZE = 200;
 
 interface HistoryListProps {
@@ -38,7 +39,10 @@ export const HistoryList = memo(function HistoryList({
   const [filter, setFilter] = useState<HistoryFilter>("all");
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const filteredEvents = useMemo(() => filterEvents(events, filter), [events, filter]);
-  const { matches, query } = useSearch(filteredEvents, searchText, getEventSearchFields, maxCount);
+  // A keystroke searches only as far as the rows that it draws.
+  const isTyping = useDebouncedValue(searchText, REMAINING_ROWS_DELAY_MS) !== searchText;
+  const rowLimit = isTyping && searchText ? TYPING_ROW_COUNT : maxCount;
+  const { matches, query } = useSearch(filteredEvents, searchText, getEventSearchFields, rowLimit);
   const items = useMemo(() => insertDayHeaders(matches), [matches]);
   const isSearching = searchText !== null;
   const resultListProps = useResultList(items, query);
